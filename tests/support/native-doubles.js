@@ -1,0 +1,2 @@
+jest.mock('react-native-nitro-modules', () => ({}))
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
