@@ -1,0 +1,84 @@
+import type { ExpoConfig } from 'expo/config'
+import manifest from './package.json'
+import product from './src/config/product.json'
+import unusedPermissions from './src/config/unused-android-permissions.json'
+
+const LANGUAGES = ['en', 'pl', 'de', 'fr', 'ko']
+const LIGHT_PAGE = '#F7F7F8'
+const DARK_PAGE = '#000000'
+const ACCENT = '#2563EB'
+
+// The development variant has its own identity, so it installs beside the release and never opens its data.
+const isDevelopment = process.env.APP_VARIANT === 'development'
+const identity = isDevelopment
+  ? { name: `${product.name} Dev`, bundleId: `${product.bundleId}.dev`, scheme: `${manifest.name}-dev` }
+  : { name: product.name, bundleId: product.bundleId, scheme: manifest.name }
+
+const ios: ExpoConfig['ios'] = {
+  bundleIdentifier: identity.bundleId,
+  buildNumber: String(product.buildNumber),
+  supportsTablet: true,
+  icon: { light: './src/assets/icon.png', dark: './src/assets/icon-dark.png' },
+  config: { usesNonExemptEncryption: false },
+}
+
+const android: ExpoConfig['android'] = {
+  package: identity.bundleId,
+  versionCode: product.buildNumber,
+  allowBackup: false,
+  // Expo's template and the libraries behind expo-notifications ask for these.
+  blockedPermissions: Object.values(unusedPermissions).flat(),
+  adaptiveIcon: {
+    foregroundImage: './src/assets/adaptive-icon.png',
+    monochromeImage: './src/assets/adaptive-icon-monochrome.png',
+    backgroundColor: LIGHT_PAGE,
+  },
+}
+
+const plugins: ExpoConfig['plugins'] = [
+  'expo-router',
+  [
+    'expo-dev-client',
+    { addGeneratedScheme: isDevelopment },
+  ],
+  [
+    'expo-localization',
+    { supportedLocales: LANGUAGES },
+  ],
+  [
+    'expo-splash-screen',
+    {
+      image: './src/assets/splash-light.png',
+      imageWidth: 160,
+      backgroundColor: LIGHT_PAGE,
+      dark: { image: './src/assets/splash-dark.png', backgroundColor: DARK_PAGE },
+    },
+  ],
+  // Plugins edit a file in reverse order, so this one must be listed before expo-notifications.
+  './plugins/without-push-entitlement',
+  [
+    'expo-notifications',
+    { icon: './src/assets/notification-icon.png', color: ACCENT },
+  ],
+  [
+    './plugins/with-link-queries',
+    ['tel', 'sms'],
+  ],
+]
+
+const config: ExpoConfig = {
+  name: identity.name,
+  slug: manifest.name,
+  version: manifest.version,
+  scheme: identity.scheme,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './src/assets/icon.png',
+  ios,
+  android,
+  web: { output: 'single', favicon: './src/assets/favicon.png' },
+  plugins,
+  experiments: { typedRoutes: true, reactCompiler: true },
+}
+
+export default config

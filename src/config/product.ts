@@ -1,0 +1,13 @@
+import product from './product.json'
+
+interface Product {
+  name: string
+  bundleId: string
+  buildNumber: number
+  premiumProductId: string
+  privacyUrl: string
+  termsUrl: string
+}
+
+/** The values are JSON because app.config.ts reads them too, and Expo does not compile what that file imports. */
+export const PRODUCT: Readonly<Product> = product
