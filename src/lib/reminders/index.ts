@@ -1,0 +1,4 @@
+import type { Reminders } from './types'
+import { phoneReminders } from './phone-reminders'
+
+export const reminders: Reminders = phoneReminders
