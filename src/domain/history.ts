@@ -1,0 +1,54 @@
+import type { Day } from './day'
+import type { DayMark, Entry } from './day-log'
+import type { DayStat } from './day-stat'
+import type { Ledger } from './ledger'
+import { daysFrom } from './day'
+import { statOf } from './day-stat'
+import { budgetFor } from './ledger'
+
+export interface DayRow {
+  type: 'day'
+  day: Day
+  stat: DayStat
+  mark: DayMark | null
+  budget: number | null
+  entryCount: number
+}
+
+export interface EntryRow {
+  type: 'entry'
+  entry: Entry
+  isLast: boolean
+}
+
+/** Newest first: every day of the plan, and any day outside it that holds entries. */
+export function historyDays(ledger: Ledger): Day[] {
+  const { today, profile: { startDay } } = ledger
+  const planDays = today < startDay
+    ? []
+    : daysFrom(startDay, today - startDay + 1)
+  const outside = ledger.storedDays().filter(day => (day < startDay || day > today) && ledger.logOn(day).entries.length > 0)
+  return [
+    ...planDays,
+    ...outside,
+  ].sort((one, other) => other - one)
+}
+
+export function historyRows(ledger: Ledger, day: Day, isFolded: boolean): (DayRow | EntryRow)[] {
+  const log = ledger.logOn(day)
+  const header: DayRow = {
+    type: 'day',
+    day,
+    stat: statOf(log),
+    mark: log.mark,
+    budget: budgetFor(ledger, day),
+    entryCount: log.entries.length,
+  }
+  const entries = isFolded
+    ? []
+    : log.entries.map((entry, position): EntryRow => ({ type: 'entry', entry, isLast: position === 0 }))
+  return [
+    header,
+    ...entries.reverse(),
+  ]
+}

@@ -1,0 +1,52 @@
+import type { Day } from './day'
+import type { DayLog } from './day-log'
+
+const TARGETS = {
+  logs: [1],
+  tags: [1],
+  daysWithLog: [7, 30],
+  noPuffDays: [1],
+  progressDays: [1, 3, 10, 25, 50, 100, 200],
+  loggedWeeks: [1, 4, 12, 26],
+  holdWeeks: [1],
+  fullWeeks: [1],
+  bestCutPct: [10, 25, 50, 75, 90],
+  goalsReached: [1],
+  cravingsPassed: [1, 10, 25, 50],
+  saved: [10, 50, 100, 500],
+} as const
+
+export type Measure = keyof typeof TARGETS
+export type Measures = Partial<Record<Measure, number>>
+
+export interface Milestone {
+  key: string
+  measure: Measure
+  target: number
+}
+
+/** The day on which each milestone was earned, by key. */
+export type Earned = Record<string, Day>
+
+export const MILESTONES: Milestone[] = (Object.keys(TARGETS) as Measure[])
+  .flatMap(measure => TARGETS[measure].map(target => ({ key: `${measure}-${target}`, measure, target })))
+
+export function measuresOfLog(log: DayLog): Measures {
+  return {
+    logs: log.entries.length,
+    tags: Number(log.entries.some(entry => entry.triggerId !== null)),
+    noPuffDays: Number(log.mark === 'noPuffs'),
+  }
+}
+
+export function newlyEarned(earned: Earned, measures: Measures): Milestone[] {
+  return MILESTONES.filter(({ key, measure, target }) => (measures[measure] ?? 0) >= target && !(key in earned))
+}
+
+/** The locked milestone that is closest to done, among those that `measures` covers. */
+export function nextMilestone(earned: Earned, measures: Measures): { milestone: Milestone, share: number } | undefined {
+  return MILESTONES
+    .filter(({ key, measure }) => measure in measures && !(key in earned))
+    .map(milestone => ({ milestone, share: (measures[milestone.measure] ?? 0) / milestone.target }))
+    .sort((one, other) => other.share - one.share || one.milestone.target - other.milestone.target)[0]
+}

@@ -1,0 +1,93 @@
+import type { Step } from './budget'
+import type { Day } from './day'
+import type { DayStat } from './day-stat'
+import type { Ledger } from './ledger'
+import type { Week } from './week'
+import { averageOf, usageOf } from './budget'
+import { statOf } from './day-stat'
+import { budgetOf, budgetOn, daysOf, stepAfter } from './week'
+
+const FAR_BELOW_SHARE = 0.5
+const PART_DAY_SHARE = 0.75
+const LOW_WEEK_SHARE = 0.6
+/** Under this, halving from one day to the next is ordinary. */
+const SMALL_COUNT = 10
+
+export type Doubt = 'openedOnly' | 'partDay' | 'farBelow'
+
+export interface ReviewedDay extends DayStat {
+  day: Day
+  budget: number
+  /** Why the day looks incomplete, if it does. */
+  doubt: Doubt | null
+}
+
+/** Which days the user has left out (true) or put back (false), before anything is saved. */
+export type LeftOut = Partial<Record<Day, boolean>>
+
+function median(values: number[]): number | undefined {
+  return values.sort((one, other) => one - other)[Math.floor(values.length / 2)]
+}
+
+function doubtAbout(stat: DayStat, usual: number, isPartDay: boolean): Doubt | null {
+  if (stat.state === 'opened')
+    return 'openedOnly'
+  if (stat.state !== 'logged')
+    return null
+  if (isPartDay && stat.total < usual * PART_DAY_SHARE)
+    return 'partDay'
+  return usual >= SMALL_COUNT && stat.total < usual * FAR_BELOW_SHARE
+    ? 'farBelow'
+    : null
+}
+
+export function reviewDays(ledger: Ledger, week: Week): ReviewedDay[] {
+  const stats = ledger.totalsAt(week.index).days
+  const days = daysOf(week)
+  return stats.map((stat, position) => {
+    const day = days[position]!
+    const budget = budgetOn(week, day)
+    const others = stats.filter(other => other !== stat && other.state === 'logged').map(other => other.total)
+    const isPartDay = day === ledger.profile.startDay && ledger.logOn(day).entries.every(entry => entry.kind !== 'total')
+    return {
+      total: stat.total,
+      state: stat.state,
+      day,
+      budget,
+      doubt: doubtAbout(stat, median(others) ?? budget, isPartDay),
+    }
+  })
+}
+
+/** Logging half of every day makes no single day stand out. */
+export function looksUnderLogged(week: Week, days: readonly DayStat[]): boolean {
+  const usage = usageOf(days)
+  const hasEntries = days.some(day => day.state === 'logged')
+  return usage !== null && hasEntries && budgetOf(week) >= SMALL_COUNT && averageOf(usage) <= budgetOf(week) * LOW_WEEK_SHARE
+}
+
+/** What the rule gives this week from last week as it stands now, with `leftOut` applied. Null in week 1. */
+export function recalculate(ledger: Ledger, leftOut: LeftOut = {}): Step | null {
+  if (ledger.week.index === 1)
+    return null
+  const previous = ledger.weekAt(ledger.week.index - 1)
+  const stats = ledger.totalsAt(previous.index).days
+  const days = daysOf(previous).map((day, position) => {
+    const choice = leftOut[day]
+    return choice === undefined
+      ? stats[position]!
+      : statOf({
+          ...ledger.logOn(day),
+          mark: choice ? 'notFullyLogged' : null,
+        })
+  })
+  return stepAfter(previous, days, ledger.week.terms)
+}
+
+/** The budget that corrections to last week would give, if it differs from the one that the rule set. */
+export function correctedBudget(ledger: Ledger): number | null {
+  const step = recalculate(ledger)
+  return step && step.budget !== ledger.week.step?.budget && step.budget !== budgetOf(ledger.week)
+    ? step.budget
+    : null
+}

@@ -1,0 +1,36 @@
+import type { DayLog } from './day-log'
+import { puffsByHour } from './day-stat'
+
+export interface TriggerShare {
+  triggerId: string
+  puffs: number
+}
+
+export interface TriggerInsights {
+  puffs: number
+  untagged: number
+  /** Most puffs first. */
+  shares: TriggerShare[]
+  hours: number[]
+}
+
+export function insightsOf(logs: readonly DayLog[]): TriggerInsights {
+  const entries = logs.flatMap(log => log.entries)
+  const byTrigger = new Map<string, number>()
+  let puffs = 0
+  let untagged = 0
+  for (const { triggerId, count } of entries) {
+    puffs += count
+    if (triggerId === null)
+      untagged += count
+    else
+      byTrigger.set(triggerId, (byTrigger.get(triggerId) ?? 0) + count)
+  }
+  const shares = [...byTrigger].map(([triggerId, tagged]) => ({ triggerId, puffs: tagged })).sort((one, other) => other.puffs - one.puffs)
+  return {
+    puffs,
+    untagged,
+    shares,
+    hours: puffsByHour(entries),
+  }
+}
