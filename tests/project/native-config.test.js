@@ -1,0 +1,154 @@
+import { execFileSync } from 'node:child_process'
+import fs from 'node:fs'
+import os from 'node:os'
+import path from 'node:path'
+import plist from '@expo/plist'
+import { AndroidConfig } from 'expo/config-plugins'
+import { PRODUCT } from '@/config/product'
+
+const ROOT = path.resolve(__dirname, '../..')
+const INPUTS = [
+  'package.json',
+  'app.config.ts',
+  'plugins',
+  'modules',
+  'src/config',
+  'src/assets',
+]
+const LANGUAGES = ['en', 'pl', 'de', 'fr', 'ko']
+
+let copy
+let manifest
+let info
+
+function run(tool, args, variant = '') {
+  return execFileSync(process.execPath, [
+    require.resolve(tool),
+    ...args.split(' '),
+  ], {
+    cwd: copy,
+    encoding: 'utf8',
+    stdio: 'pipe',
+    env: {
+      ...process.env,
+      APP_VARIANT: variant,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
+  })
+}
+
+function read(pattern) {
+  const [file] = fs.globSync(pattern, { cwd: copy })
+  return fs.readFileSync(path.join(copy, file), 'utf8')
+}
+
+function permissions({ removed }) {
+  return manifest['uses-permission']
+    .filter(({ $ }) => ($['tools:node'] === 'remove') === removed)
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
+}
+
+function linkedBillingModule(platform) {
+  const { modules } = JSON.parse(run('expo/bin/autolinking', `resolve --json --platform ${platform}`))
+  return modules.find(module => module.packageName === 'store-billing')
+}
+
+beforeAll(async () => {
+  copy = fs.mkdtempSync(path.join(os.tmpdir(), 'native-config-'))
+  for (const input of INPUTS)
+    fs.cpSync(path.join(ROOT, input), path.join(copy, input), { recursive: true })
+  fs.symlinkSync(path.join(ROOT, 'node_modules'), path.join(copy, 'node_modules'), 'junction')
+  run('expo/bin/cli', 'prebuild --no-install')
+  // A second run over the first one's output shows that the plugins add nothing twice.
+  run('expo/bin/cli', 'prebuild --no-install --no-clean')
+
+  const manifestPath = path.join(copy, 'android/app/src/main/AndroidManifest.xml')
+  manifest = (await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath)).manifest
+  info = plist.parse(read('ios/*/Info.plist'))
+})
+
+afterAll(() => fs.rmSync(copy, { recursive: true }))
+
+describe('the Android project', () => {
+  it('asks for no permission beyond the network and haptics', () => {
+    expect(permissions({ removed: false }).sort()).toEqual(['INTERNET', 'VIBRATE'])
+  })
+
+  it('strips what libraries would add, except what reminders and billing need', () => {
+    const removed = permissions({ removed: true })
+    expect(removed).toEqual(expect.arrayContaining([
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ]))
+    expect(removed.join()).not.toMatch(/POST_NOTIFICATIONS|RECEIVE_BOOT_COMPLETED|BILLING/)
+  })
+
+  it('has cloud backup off', () => {
+    expect(manifest.application[0].$['android:allowBackup']).toBe('false')
+  })
+
+  it('can see the dialler, the messaging app and the browser', () => {
+    const queries = manifest.queries
+      .flatMap(query => query.intent)
+      .map(({ action, data }) => `${action[0].$['android:name']} ${data[0].$['android:scheme']}`)
+    expect(queries).toEqual(['https', 'tel', 'sms'].map(scheme => `android.intent.action.VIEW ${scheme}`))
+  })
+
+  it('declares the five languages', () => {
+    expect(manifest.application[0].$['android:localeConfig']).toBe('@xml/locales_config')
+    expect(read('android/app/src/main/res/xml/locales_config.xml').match(/(?<=android:name=")\w+/g)).toEqual(LANGUAGES)
+  })
+
+  it('has the release id, a themed icon, a notification icon and a dark splash screen', () => {
+    expect(read('android/app/build.gradle')).toContain(`applicationId '${PRODUCT.bundleId}'`)
+    expect(read('android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml')).toContain('<monochrome')
+    expect(read('android/app/src/main/AndroidManifest.xml')).toContain('@drawable/notification_icon')
+    expect(read('android/app/src/main/res/values-night/colors.xml')).toContain('"splashscreen_background">#000000')
+  })
+
+  it('links the billing module', () => {
+    const [{ classifier }] = linkedBillingModule('android').projects[0].modules
+    expect(read(`modules/store-billing/android/src/main/java/${classifier.replaceAll('.', '/')}.kt`)).toContain('Name("StoreBilling")')
+  })
+})
+
+describe('the iOS project', () => {
+  it('has no entitlement and no background mode', () => {
+    expect(plist.parse(read('ios/*/*.entitlements'))).toEqual({})
+    expect(info.UIBackgroundModes).toBeUndefined()
+  })
+
+  it('asks for no protected resource in a release', () => {
+    expect(Object.keys(info).filter(key => key.endsWith('UsageDescription'))).toEqual(['NSLocalNetworkUsageDescription'])
+    expect(read('ios/*.xcodeproj/project.pbxproj')).toContain('Strip Local Network Keys for Release')
+  })
+
+  it('keeps its documents out of the Files app', () => {
+    expect(info.UIFileSharingEnabled).toBeFalsy()
+  })
+
+  it('can see the dialler and the messaging app', () => {
+    expect(info.LSApplicationQueriesSchemes).toEqual(['tel', 'sms'])
+  })
+
+  it('declares the five languages and follows the system theme', () => {
+    expect(info.CFBundleLocalizations).toEqual(LANGUAGES)
+    expect(info.UIUserInterfaceStyle).toBe('Automatic')
+  })
+
+  it('links the billing module', () => {
+    const [module] = linkedBillingModule('apple').modules
+    expect(read(`modules/store-billing/ios/${module.class}.swift`)).toContain('Name("StoreBilling")')
+  })
+})
+
+it('gives the development variant an identity of its own', () => {
+  const config = JSON.parse(run('expo/bin/cli', 'config --json', 'development'))
+  expect(config.ios.bundleIdentifier).toBe(`${PRODUCT.bundleId}.dev`)
+  expect(config.android.package).toBe(`${PRODUCT.bundleId}.dev`)
+  expect(info.CFBundleURLTypes.flatMap(type => type.CFBundleURLSchemes)).not.toContain(config.scheme)
+})
