@@ -37,14 +37,8 @@ const android: ExpoConfig['android'] = {
 
 const plugins: ExpoConfig['plugins'] = [
   'expo-router',
-  [
-    'expo-dev-client',
-    { addGeneratedScheme: isDevelopment },
-  ],
-  [
-    'expo-localization',
-    { supportedLocales: LANGUAGES },
-  ],
+  ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
+  ['expo-localization', { supportedLocales: LANGUAGES }],
   [
     'expo-splash-screen',
     {
@@ -56,14 +50,8 @@ const plugins: ExpoConfig['plugins'] = [
   ],
   // Plugins edit a file in reverse order, so this one must be listed before expo-notifications.
   './plugins/without-push-entitlement',
-  [
-    'expo-notifications',
-    { icon: './src/assets/notification-icon.png', color: ACCENT },
-  ],
-  [
-    './plugins/with-link-queries',
-    ['tel', 'sms'],
-  ],
+  ['expo-notifications', { icon: './src/assets/notification-icon.png', color: ACCENT }],
+  ['./plugins/with-link-queries', ['tel', 'sms']],
 ]
 
 const config: ExpoConfig = {

@@ -85,6 +85,7 @@ export default antfu(
   },
   {
     rules: {
+      'antfu/reasonable-newline': 'off',
       'complexity': ['error', 12],
       'max-lines': [
         'error',

@@ -3,16 +3,8 @@ import { URL } from 'node:url'
 import { deleteExportedFiles, shareCsv } from '@/lib/export-file.web'
 
 it('downloads the parts as one named file, and frees it on request', async () => {
-  const link = {
-    click: jest.fn(),
-  }
-  Object.assign(globalThis, {
-    Blob,
-    URL,
-    document: {
-      createElement: () => link,
-    },
-  })
+  const link = { click: jest.fn() }
+  Object.assign(globalThis, { Blob, URL, document: { createElement: () => link } })
 
   await shareCsv('puffs.csv', ['trigger\r\n', '커피\r\n'])
   expect(link.click).toHaveBeenCalledTimes(1)

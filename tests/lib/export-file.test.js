@@ -3,20 +3,14 @@ import { shareAsync } from 'expo-sharing'
 import { deleteExportedFiles, shareCsv } from '@/lib/export-file'
 
 // The files live in expo-file-system's own in-memory double.
-jest.mock('expo-sharing', () => ({
-  shareAsync: jest.fn(),
-}))
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 
 let shared
 
 beforeEach(() => {
   shareAsync.mockImplementation(async (uri, { mimeType }) => {
     const file = new File(uri)
-    shared = {
-      file,
-      mimeType,
-      text: file.textSync(),
-    }
+    shared = { file, mimeType, text: file.textSync() }
   })
 })
 

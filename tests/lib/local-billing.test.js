@@ -17,10 +17,7 @@ it('has no opinion until it has sold something, so a cached purchase survives a 
 it('sells a year of premium, and then restores it', async () => {
   expect(await localBilling.getOffer()).toEqual({ price: '$19.99', period: 'year' })
   expect(await localBilling.purchase()).toBe('success')
-  expect(await localBilling.entitlement()).toEqual({
-    premium: true,
-    expiresAt: Date.UTC(2028, 0, 6, 12),
-  })
+  expect(await localBilling.entitlement()).toEqual({ premium: true, expiresAt: Date.UTC(2028, 0, 6, 12) })
   expect(await localBilling.restore()).toBe('restored')
 })
 

@@ -12,9 +12,7 @@ beforeEach(() => localReminders.reset())
 it('lists the latest reminder until it is cancelled', async () => {
   await reminders.schedule('08:00', TEXT)
   await reminders.schedule('21:30', TEXT)
-  expect(localReminders.scheduled()).toEqual([
-    { time: '21:30', ...TEXT },
-  ])
+  expect(localReminders.scheduled()).toEqual([{ time: '21:30', ...TEXT }])
   await reminders.cancel()
   expect(localReminders.scheduled()).toEqual([])
 })

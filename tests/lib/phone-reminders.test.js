@@ -25,15 +25,8 @@ const scheduledHours = () => phone.scheduled.map(request => request.trigger.hour
 const nextTurn = () => new Promise(resolve => setTimeout(resolve))
 
 beforeEach(() => {
-  phone = {
-    permission: GRANTED,
-    answer: GRANTED,
-    prompts: [],
-    channels: {},
-    scheduled: [],
-    shown: [],
-  }
-  Notifications.setNotificationChannelAsync.mockImplementation(async (id, { name }) => phone.channels[id] = name)
+  phone = { permission: GRANTED, answer: GRANTED, prompts: [], channels: {}, scheduled: [], shown: [] }
+  Notifications.setNotificationChannelAsync.mockImplementation(async (id, { name }) => (phone.channels[id] = name))
   Notifications.getPermissionsAsync.mockImplementation(async () => phone.permission)
   Notifications.requestPermissionsAsync.mockImplementation(async () => {
     phone.prompts.push(Object.values(phone.channels))
@@ -44,8 +37,8 @@ beforeEach(() => {
     await nextTurn()
     phone.scheduled.push(request)
   })
-  Notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () => phone.scheduled = [])
-  Notifications.dismissAllNotificationsAsync.mockImplementation(async () => phone.shown = [])
+  Notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () => (phone.scheduled = []))
+  Notifications.dismissAllNotificationsAsync.mockImplementation(async () => (phone.shown = []))
 })
 
 it('schedules a daily reminder on a named channel, without asking again', async () => {
@@ -61,9 +54,7 @@ it('schedules a daily reminder on a named channel, without asking again', async 
 it('asks once the channel exists', async () => {
   phone.permission = UNASKED
   expect(await reminders.schedule('20:00', TEXT)).toBe(true)
-  expect(phone.prompts).toEqual([
-    [TEXT.channel],
-  ])
+  expect(phone.prompts).toEqual([[TEXT.channel]])
 })
 
 it('schedules nothing when the prompt is refused, and does not ask again', async () => {
@@ -123,24 +114,9 @@ it.each([
   ['a grant', 'granted', GRANTED],
   ['a final refusal', 'denied', REFUSED],
   ['iOS before asking', 'undetermined', UNASKED],
-  [
-    'a provisional grant on iOS',
-    'granted',
-    {
-      ...UNASKED,
-      ios: { status: 3 },
-    },
-  ],
-  [
-    'Android 13 before asking',
-    'undetermined',
-    { ...UNASKED, status: 'denied' },
-  ],
-  [
-    'Android with notifications switched off',
-    'denied',
-    { ...GRANTED, status: 'denied' },
-  ],
+  ['a provisional grant on iOS', 'granted', { ...UNASKED, ios: { status: 3 } }],
+  ['Android 13 before asking', 'undetermined', { ...UNASKED, status: 'denied' }],
+  ['Android with notifications switched off', 'denied', { ...GRANTED, status: 'denied' }],
 ])('reads %s as %s', async (_, state, permission) => {
   phone.permission = permission
   expect(await reminders.permissionState()).toBe(state)

@@ -2,16 +2,8 @@ import { createStoreBilling } from '@/lib/billing/store-billing'
 
 const NOW = Date.UTC(2027, 0, 6, 12)
 const DAY = 24 * 60 * 60 * 1000
-const YEARLY = {
-  id: 'base',
-  price: '79,99 zł',
-  period: 'P1Y',
-  isPromotion: false,
-}
-const PAID = {
-  productIds: ['premium'],
-  state: 'purchased',
-}
+const YEARLY = { id: 'base', price: '79,99 zł', period: 'P1Y', isPromotion: false }
+const PAID = { productIds: ['premium'], state: 'purchased' }
 const FREE = { premium: false, expiresAt: null }
 
 const never = () => new Promise(() => {})
@@ -35,9 +27,7 @@ function moduleDouble() {
     },
     addListener(event, listener) {
       listeners.add(listener)
-      return {
-        remove: () => listeners.delete(listener),
-      }
+      return { remove: () => listeners.delete(listener) }
     },
     announce: () => listeners.forEach(listener => listener({})),
   }
@@ -58,26 +48,14 @@ describe('the offer', () => {
     ['P12M', 'year'],
     ['P1M', 'month'],
   ])('shows the store\'s price for %s as a %s', async (period, name) => {
-    store.plans = [
-      { ...YEARLY, period },
-    ]
+    store.plans = [{ ...YEARLY, period }]
     expect(await billing.getOffer()).toEqual({ price: '79,99 zł', period: name })
   })
 
   it('sells the plan that it shows, past promotions and periods that the paywall cannot name', async () => {
     store.plans = [
-      {
-        ...YEARLY,
-        id: 'trial',
-        price: '1 zł',
-        isPromotion: true,
-      },
-      {
-        ...YEARLY,
-        id: 'weekly',
-        price: '2 zł',
-        period: 'P1W',
-      },
+      { ...YEARLY, id: 'trial', price: '1 zł', isPromotion: true },
+      { ...YEARLY, id: 'weekly', price: '2 zł', period: 'P1W' },
       YEARLY,
     ]
     expect((await billing.getOffer()).price).toBe('79,99 zł')
@@ -182,25 +160,15 @@ describe('a purchase', () => {
 })
 
 describe('the entitlement', () => {
-  it.each([
-    { state: 'pending' },
-    { state: 'suspended' },
-    { state: 'unverified' },
-    {
-      productIds: ['another'],
+  it.each([{ state: 'pending' }, { state: 'suspended' }, { state: 'unverified' }, { productIds: ['another'] }])(
+    'is neither granted nor acknowledged for %j',
+    async (change) => {
+      store.acknowledge = jest.fn()
+      store.purchases = [{ ...PAID, unacknowledgedToken: 'token', ...change }]
+      expect(await billing.entitlement()).toEqual(FREE)
+      expect(store.acknowledge).not.toHaveBeenCalled()
     },
-  ])('is neither granted nor acknowledged for %j', async (change) => {
-    store.acknowledge = jest.fn()
-    store.purchases = [
-      {
-        ...PAID,
-        unacknowledgedToken: 'token',
-        ...change,
-      },
-    ]
-    expect(await billing.entitlement()).toEqual(FREE)
-    expect(store.acknowledge).not.toHaveBeenCalled()
-  })
+  )
 
   it('ends when the store stops listing the purchase', async () => {
     await billing.purchase()
@@ -215,28 +183,11 @@ describe('on the App Store', () => {
   })
 
   it.each([
-    [
-      'at the expiry date',
-      { expiresAt: NOW + 30 * DAY + 0.25 },
-      30,
-    ],
-    [
-      'with the grace period',
-      { expiresAt: NOW - DAY, graceEndsAt: NOW + 15 * DAY },
-      15,
-    ],
-    [
-      'in a day when a grace period has no date',
-      { expiresAt: NOW - DAY },
-      1,
-    ],
+    ['at the expiry date', { expiresAt: NOW + 30 * DAY + 0.25 }, 30],
+    ['with the grace period', { expiresAt: NOW - DAY, graceEndsAt: NOW + 15 * DAY }, 15],
+    ['in a day when a grace period has no date', { expiresAt: NOW - DAY }, 1],
   ])('premium ends %s', async (_, dates, days) => {
-    store.purchases = [
-      {
-        ...PAID,
-        ...dates,
-      },
-    ]
+    store.purchases = [{ ...PAID, ...dates }]
     expect(await billing.entitlement()).toEqual({ premium: true, expiresAt: NOW + days * DAY })
   })
 
@@ -272,12 +223,9 @@ describe('on Play', () => {
   })
 
   it('a failed acknowledgement still unlocks, and is repeated until it succeeds', async () => {
-    store.purchases = [
-      { ...PAID, unacknowledgedToken: 'token' },
-    ]
+    store.purchases = [{ ...PAID, unacknowledgedToken: 'token' }]
     store.acknowledge = jest.fn(async () => store.sell()).mockImplementationOnce(refuse)
-    for (let query = 0; query < 3; query++)
-      expect((await billing.entitlement()).premium).toBe(true)
+    for (let query = 0; query < 3; query++) expect((await billing.entitlement()).premium).toBe(true)
     expect(store.acknowledge.mock.calls.flat()).toEqual(['token', 'token'])
   })
 

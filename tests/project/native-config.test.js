@@ -7,14 +7,7 @@ import { AndroidConfig } from 'expo/config-plugins'
 import { PRODUCT } from '@/config/product'
 
 const ROOT = path.resolve(__dirname, '../..')
-const INPUTS = [
-  'package.json',
-  'app.config.ts',
-  'plugins',
-  'modules',
-  'src/config',
-  'src/assets',
-]
+const INPUTS = ['package.json', 'app.config.ts', 'plugins', 'modules', 'src/config', 'src/assets']
 const LANGUAGES = ['en', 'pl', 'de', 'fr', 'ko']
 
 let copy
@@ -22,20 +15,11 @@ let manifest
 let info
 
 function run(tool, args, variant = '') {
-  return execFileSync(process.execPath, [
-    require.resolve(tool),
-    ...args.split(' '),
-  ], {
+  return execFileSync(process.execPath, [require.resolve(tool), ...args.split(' ')], {
     cwd: copy,
     encoding: 'utf8',
     stdio: 'pipe',
-    env: {
-      ...process.env,
-      APP_VARIANT: variant,
-      CI: '1',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-    },
+    env: { ...process.env, APP_VARIANT: variant, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   })
 }
 
@@ -57,8 +41,7 @@ function linkedBillingModule(platform) {
 
 beforeAll(async () => {
   copy = fs.mkdtempSync(path.join(os.tmpdir(), 'native-config-'))
-  for (const input of INPUTS)
-    fs.cpSync(path.join(ROOT, input), path.join(copy, input), { recursive: true })
+  for (const input of INPUTS) fs.cpSync(path.join(ROOT, input), path.join(copy, input), { recursive: true })
   fs.symlinkSync(path.join(ROOT, 'node_modules'), path.join(copy, 'node_modules'), 'junction')
   run('expo/bin/cli', 'prebuild --no-install')
   // A second run over the first one's output shows that the plugins add nothing twice.
@@ -78,12 +61,14 @@ describe('the Android project', () => {
 
   it('strips what libraries would add, except what reminders and billing need', () => {
     const removed = permissions({ removed: true })
-    expect(removed).toEqual(expect.arrayContaining([
-      'SYSTEM_ALERT_WINDOW',
-      'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
-      'com.google.android.c2dm.permission.RECEIVE',
-    ]))
+    expect(removed).toEqual(
+      expect.arrayContaining([
+        'SYSTEM_ALERT_WINDOW',
+        'READ_EXTERNAL_STORAGE',
+        'WRITE_EXTERNAL_STORAGE',
+        'com.google.android.c2dm.permission.RECEIVE',
+      ]),
+    )
     expect(removed.join()).not.toMatch(/POST_NOTIFICATIONS|RECEIVE_BOOT_COMPLETED|BILLING/)
   })
 
@@ -112,7 +97,9 @@ describe('the Android project', () => {
 
   it('links the billing module', () => {
     const [{ classifier }] = linkedBillingModule('android').projects[0].modules
-    expect(read(`modules/store-billing/android/src/main/java/${classifier.replaceAll('.', '/')}.kt`)).toContain('Name("StoreBilling")')
+    expect(read(`modules/store-billing/android/src/main/java/${classifier.replaceAll('.', '/')}.kt`)).toContain(
+      'Name("StoreBilling")',
+    )
   })
 })
 

@@ -12,13 +12,10 @@ export function createStoreBilling(store: StoreModule, productId: string): Billi
   let openPurchase: Promise<PurchaseOutcome> | undefined
 
   async function findPlan(): Promise<{ id: string, offer: Offer } | null> {
-    for (const { id, price, period, isPromotion } of await reachStore(store.loadPlans(productId)) ?? []) {
+    for (const { id, price, period, isPromotion } of (await reachStore(store.loadPlans(productId))) ?? []) {
       const knownPeriod = PERIODS[period]
       if (knownPeriod && !isPromotion) {
-        return {
-          id,
-          offer: { price, period: knownPeriod },
-        }
+        return { id, offer: { price, period: knownPeriod } }
       }
     }
     return null
@@ -26,8 +23,9 @@ export function createStoreBilling(store: StoreModule, productId: string): Billi
 
   async function queryEntitlement(): Promise<Entitlement> {
     const query = ++queries
-    const paid = (await store.currentPurchases())
-      .filter(purchase => purchase.state === 'purchased' && purchase.productIds.includes(productId))
+    const paid = (await store.currentPurchases()).filter(
+      purchase => purchase.state === 'purchased' && purchase.productIds.includes(productId),
+    )
     for (const { unacknowledgedToken } of paid) {
       // Play refunds what is not acknowledged in three days. After a failure, the next query tries again.
       if (unacknowledgedToken)
@@ -35,10 +33,7 @@ export function createStoreBilling(store: StoreModule, productId: string): Billi
     }
     // A slow answer from before a purchase must not undo it.
     if (!newest || query > newest.query) {
-      newest = {
-        query,
-        entitlement: entitlementFrom(paid, Date.now()),
-      }
+      newest = { query, entitlement: entitlementFrom(paid, Date.now()) }
     }
     return newest.entitlement
   }
@@ -56,14 +51,12 @@ export function createStoreBilling(store: StoreModule, productId: string): Billi
     if ((await entitlement())?.premium)
       return 'success'
     // Paid but not listed yet: a later query unlocks it.
-    return result === 'purchased'
-      ? 'pending'
-      : 'unavailable'
+    return result === 'purchased' ? 'pending' : 'unavailable'
   }
 
   async function restore(): Promise<RestoreOutcome> {
     // The sign-in sheet has no time limit, so first see that the store answers.
-    if (!await reachStore(store.loadPlans(productId)))
+    if (!(await reachStore(store.loadPlans(productId))))
       return 'unavailable'
     const signIn = await store.sync?.().catch(() => 'unavailable' as const)
     if (signIn === 'cancelled' || signIn === 'unavailable')

@@ -13,16 +13,11 @@ function endOf({ expiresAt, graceEndsAt = 0 }: StorePurchase, now: number): numb
   if (expiresAt === undefined)
     return now + PLAY_LEASE_MS
   const end = Math.max(expiresAt, graceEndsAt)
-  return end > now
-    ? end
-    : now + UNDATED_GRACE_MS
+  return end > now ? end : now + UNDATED_GRACE_MS
 }
 
 export function entitlementFrom(paid: StorePurchase[], now: number): Entitlement {
   if (paid.length === 0)
     return { premium: false, expiresAt: null }
-  return {
-    premium: true,
-    expiresAt: Math.floor(Math.max(...paid.map(purchase => endOf(purchase, now)))),
-  }
+  return { premium: true, expiresAt: Math.floor(Math.max(...paid.map(purchase => endOf(purchase, now)))) }
 }

@@ -3,7 +3,10 @@ import { Linking } from 'react-native'
 export { openPhoneSettings } from './phone-settings'
 
 function open(url: string): Promise<boolean> {
-  return Linking.openURL(url).then(() => true, () => false)
+  return Linking.openURL(url).then(
+    () => true,
+    () => false,
+  )
 }
 
 export function canCall(): Promise<boolean> {

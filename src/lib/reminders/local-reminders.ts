@@ -23,11 +23,7 @@ export const localReminders: LocalReminders = {
   async schedule(time, text) {
     if (permission === 'undetermined')
       permission = answer
-    scheduled = permission === 'granted'
-      ? [
-          { time, ...text },
-        ]
-      : []
+    scheduled = permission === 'granted' ? [{ time, ...text }] : []
     return permission === 'granted'
   },
   async cancel() {

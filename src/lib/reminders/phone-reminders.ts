@@ -17,9 +17,7 @@ function stateOf({ status, granted, canAskAgain, ios }: Notifications.Notificati
   if (status === 'granted' || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL)
     return 'granted'
   // Android 13+ says "denied" before it has ever asked, and sets `granted` even when notifications are switched off.
-  return canAskAgain && !granted
-    ? 'undetermined'
-    : 'denied'
+  return canAskAgain && !granted ? 'undetermined' : 'denied'
 }
 
 async function permissionState(): Promise<PermissionState> {
@@ -30,9 +28,7 @@ async function obtainPermission(): Promise<boolean> {
   const state = await permissionState()
   if (state !== 'undetermined')
     return state === 'granted'
-  return stateOf(await Notifications.requestPermissionsAsync({
-    ios: { allowAlert: true, allowSound: true },
-  })) === 'granted'
+  return stateOf(await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })) === 'granted'
 }
 
 async function schedule(time: string, { title, body, channel }: ReminderText): Promise<boolean> {
