@@ -15,20 +15,13 @@ export interface Usage {
   days: number
 }
 
-export const STEP_REASONS = [
-  'taper',
-  'capped',
-  'hold',
-  'lastSteps',
-  'goal',
-  'maintaining',
-] as const
+export const STEP_REASONS = ['taper', 'capped', 'hold', 'lastSteps', 'goal', 'maintaining'] as const
 
 /** One application of the weekly rule, with what is needed to explain it. */
 export interface Step {
   budget: number
   isHold: boolean
-  reason: typeof STEP_REASONS[number]
+  reason: (typeof STEP_REASONS)[number]
   previousBudget: number
   usage: Usage | null
 }
@@ -40,10 +33,7 @@ export function usageOf(days: readonly DayStat[]): Usage | null {
   if (!days.some(isConfirmed))
     return null
   const counted = days.filter(isCounted)
-  return {
-    puffs: counted.reduce((sum, day) => sum + day.total, 0),
-    days: counted.length,
-  }
+  return { puffs: counted.reduce((sum, day) => sum + day.total, 0), days: counted.length }
 }
 
 export function averageOf({ puffs, days }: Usage): number {
@@ -63,10 +53,7 @@ function applyFormula(previousBudget: number, usage: Usage | null, pacePct: numb
   const { puffs, days } = usage ?? { puffs: previousBudget, days: 1 }
   const allowed = previousBudget * days
   if (pacePct === null) {
-    return {
-      budget: divideHalfUp(Math.min(puffs, allowed), days),
-      reason: 'hold',
-    }
+    return { budget: divideHalfUp(Math.min(puffs, allowed), days), reason: 'hold' }
   }
 
   const ceiling = allowed * (100 + MAX_RISE_PCT)
@@ -74,12 +61,7 @@ function applyFormula(previousBudget: number, usage: Usage | null, pacePct: numb
   // At small budgets rounding cancels the cut, which would stall someone who meets every budget.
   if (usage && puffs <= allowed && budget >= previousBudget)
     return { budget: previousBudget - 1, reason: 'lastSteps' }
-  return {
-    budget,
-    reason: puffs * 100 > ceiling
-      ? 'capped'
-      : 'taper',
-  }
+  return { budget, reason: puffs * 100 > ceiling ? 'capped' : 'taper' }
 }
 
 /** The weekly rule: the budget for week `index`, from the week before it. */
@@ -89,10 +71,5 @@ export function nextStep(index: number, previousBudget: number, usage: Usage | n
   if (previousBudget <= terms.goal)
     return { ...basis, budget: terms.goal, reason: 'maintaining' }
   const formula = applyFormula(previousBudget, usage, isHold ? null : terms.pacePct)
-  return formula.budget <= terms.goal
-    ? { ...basis, budget: terms.goal, reason: 'goal' }
-    : {
-        ...basis,
-        ...formula,
-      }
+  return formula.budget <= terms.goal ? { ...basis, budget: terms.goal, reason: 'goal' } : { ...basis, ...formula }
 }

@@ -1,7 +1,21 @@
 export type ProblemCode
-  = | 'empty' | 'notDigits' | 'notWhole' | 'negative' | 'outOfRange' | 'goalNotBelow' | 'baselineNotAbove'
-    | 'notDecimal' | 'decimalOutOfRange' | 'phoneCharacters' | 'phoneLength' | 'tooLong' | 'nameTaken' | 'currency'
-    | 'future' | 'tooOld' | 'belowLogged'
+  = | 'empty'
+    | 'notDigits'
+    | 'notWhole'
+    | 'negative'
+    | 'outOfRange'
+    | 'goalNotBelow'
+    | 'baselineNotAbove'
+    | 'notDecimal'
+    | 'decimalOutOfRange'
+    | 'phoneCharacters'
+    | 'phoneLength'
+    | 'tooLong'
+    | 'nameTaken'
+    | 'currency'
+    | 'future'
+    | 'tooOld'
+    | 'belowLogged'
 
 /** Why input was refused. `min` and `max` fill in the message. */
 export interface Problem {
@@ -13,7 +27,5 @@ export interface Problem {
 export type Checked<Value> = { value: Value, problem?: undefined } | { value?: undefined, problem: Problem }
 
 export function refuse(code: ProblemCode, bounds?: Omit<Problem, 'code'>): { problem: Problem } {
-  return {
-    problem: { code, ...bounds },
-  }
+  return { problem: { code, ...bounds } }
 }

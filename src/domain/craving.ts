@@ -18,12 +18,12 @@ export interface Craving {
   intensityStart: number | null
   intensityEnd: number | null
   /** `abandoned` until the user says otherwise, so that a closed app leaves a true record. */
-  outcome: typeof CRAVING_OUTCOMES[number]
+  outcome: (typeof CRAVING_OUTCOMES)[number]
   usedContact: boolean
 }
 
 export interface Breath {
-  phase: typeof BREATH_PHASES[number]['name']
+  phase: (typeof BREATH_PHASES)[number]['name']
   cycle: number
   remainingMs: number
 }
@@ -33,7 +33,9 @@ export function breathAt(elapsedMs: number): Breath | null {
   const cycle = Math.floor(elapsedMs / CYCLE_MS) + 1
   let remainingMs = -(elapsedMs % CYCLE_MS)
   const phase = BREATH_PHASES.find(({ ms }) => (remainingMs += ms) > 0)!
-  return cycle > BREATH_CYCLES
-    ? null
-    : { phase: phase.name, cycle, remainingMs }
+  return cycle > BREATH_CYCLES ? null : { phase: phase.name, cycle, remainingMs }
+}
+
+export function newCraving(startedAt: number): Craving {
+  return { startedAt, intensityStart: null, intensityEnd: null, outcome: 'abandoned', usedContact: false }
 }

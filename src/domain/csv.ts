@@ -12,9 +12,7 @@ export type Delimiter = ',' | ';'
 function csvLines(rows: (string | number)[][], delimiter: Delimiter): string {
   // Text is always quoted, so that the other delimiter inside a name cannot start a new cell.
   const quotes = (cell: unknown, column: number): boolean => column === 3 && cell !== ''
-  return rows.length === 0
-    ? ''
-    : `${unparse(rows, { delimiter, quotes, escapeFormulae: FORMULA_START })}\r\n`
+  return rows.length === 0 ? '' : `${unparse(rows, { delimiter, quotes, escapeFormulae: FORMULA_START })}\r\n`
 }
 
 export function csvHeader(delimiter: Delimiter): string {
@@ -22,15 +20,11 @@ export function csvHeader(delimiter: Delimiter): string {
 }
 
 export function csvRows(entries: readonly Entry[], triggerName: (id: string) => string, delimiter: Delimiter): string {
-  return csvLines(entries.map((entry) => {
-    const { day, minute } = wallTimeOf(entry)
-    return [
-      isoDate(day),
-      clockText(minute),
-      entry.count,
-      entry.triggerId === null
-        ? ''
-        : triggerName(entry.triggerId),
-    ]
-  }), delimiter)
+  return csvLines(
+    entries.map((entry) => {
+      const { day, minute } = wallTimeOf(entry)
+      return [isoDate(day), clockText(minute), entry.count, entry.triggerId === null ? '' : triggerName(entry.triggerId)]
+    }),
+    delimiter,
+  )
 }

@@ -2,25 +2,17 @@ import type { DayLog, Entry } from './day-log'
 import { wallTimeOf } from './day'
 import { puffsIn } from './day-log'
 
-export const DAY_STATES = [
-  'unknown',
-  'opened',
-  'logged',
-  'noPuffs',
-  'notFullyLogged',
-] as const
+export const DAY_STATES = ['unknown', 'opened', 'logged', 'noPuffs', 'notFullyLogged'] as const
 
 export interface DayStat {
   total: number
-  state: typeof DAY_STATES[number]
+  state: (typeof DAY_STATES)[number]
 }
 
 export function statOf(log: DayLog): DayStat {
   const total = puffsIn(log.entries)
   const unlogged = log.opened ? 'opened' : 'unknown'
-  return { total, state: log.mark ?? (total > 0
-    ? 'logged'
-    : unlogged) }
+  return { total, state: log.mark ?? (total > 0 ? 'logged' : unlogged) }
 }
 
 /** The user vouched for the total, with an entry or a No puffs mark. */
@@ -38,9 +30,7 @@ export function isWithin(stat: DayStat, budget: number): boolean {
 }
 
 export function puffsAvoided(stat: DayStat, baseline: number): number {
-  return isCounted(stat)
-    ? Math.max(0, baseline - stat.total)
-    : 0
+  return isCounted(stat) ? Math.max(0, baseline - stat.total) : 0
 }
 
 export function puffsByHour(entries: readonly Entry[]): number[] {

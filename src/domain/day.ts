@@ -59,10 +59,7 @@ export function dayFromIso(date: string): Day {
 
 /** A minute of the day as `HH:mm`. */
 export function clockText(minute: number): string {
-  return [
-    Math.floor(minute / 60),
-    minute % 60,
-  ].map(part => String(part).padStart(2, '0')).join(':')
+  return [Math.floor(minute / 60), minute % 60].map(part => String(part).padStart(2, '0')).join(':')
 }
 
 export function minuteFromClockText(text: string): number {

@@ -12,7 +12,7 @@ export interface DayRow {
   stat: DayStat
   mark: DayMark | null
   budget: number | null
-  entryCount: number
+  isFolded: boolean
 }
 
 export interface EntryRow {
@@ -23,32 +23,30 @@ export interface EntryRow {
 
 /** Newest first: every day of the plan, and any day outside it that holds entries. */
 export function historyDays(ledger: Ledger): Day[] {
-  const { today, profile: { startDay } } = ledger
-  const planDays = today < startDay
-    ? []
-    : daysFrom(startDay, today - startDay + 1)
+  const {
+    today,
+    profile: { startDay },
+  } = ledger
+  const planDays = today < startDay ? [] : daysFrom(startDay, today - startDay + 1)
   const outside = ledger.storedDays().filter(day => (day < startDay || day > today) && ledger.logOn(day).entries.length > 0)
-  return [
-    ...planDays,
-    ...outside,
-  ].sort((one, other) => other - one)
+  return [...planDays, ...outside].sort((one, other) => other - one)
 }
 
-export function historyRows(ledger: Ledger, day: Day, isFolded: boolean): (DayRow | EntryRow)[] {
+function historyRows(ledger: Ledger, day: Day, isFolded: boolean): (DayRow | EntryRow)[] {
   const log = ledger.logOn(day)
-  const header: DayRow = {
-    type: 'day',
-    day,
-    stat: statOf(log),
-    mark: log.mark,
-    budget: budgetFor(ledger, day),
-    entryCount: log.entries.length,
-  }
+  const header: DayRow = { type: 'day', day, stat: statOf(log), mark: log.mark, budget: budgetFor(ledger, day), isFolded }
   const entries = isFolded
     ? []
     : log.entries.map((entry, position): EntryRow => ({ type: 'entry', entry, isLast: position === 0 }))
-  return [
-    header,
-    ...entries.reverse(),
-  ]
+  return [header, ...entries.reverse()]
+}
+
+/** Rows for as many whole days as it takes to reach `wanted`, so that older days stay unread. */
+export function historyPage(ledger: Ledger, days: readonly Day[], folded: readonly Day[], wanted: number): (DayRow | EntryRow)[] {
+  const rows: (DayRow | EntryRow)[][] = []
+  for (let count = 0; count < wanted && rows.length < days.length; count += rows.at(-1)!.length) {
+    const day = days[rows.length]!
+    rows.push(historyRows(ledger, day, folded.includes(day)))
+  }
+  return rows.flat()
 }

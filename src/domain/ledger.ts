@@ -5,7 +5,7 @@ import type { Profile } from './profile'
 import type { Tally, WeekTotals } from './tally'
 import type { Week } from './week'
 import { statOf } from './day-stat'
-import { budgetOn, daysOf, weekIndexOn } from './week'
+import { budgetOn, weekIndexOn } from './week'
 
 /** The cache of what Today needs from all earlier days. */
 export interface Summary {
@@ -35,13 +35,7 @@ export interface Ledger {
 /** Null for a day outside the plan. */
 export function budgetFor(ledger: Ledger, day: Day): number | null {
   const index = weekIndexOn(day, ledger.profile.startDay)
-  return index < 1 || day > ledger.today
-    ? null
-    : budgetOn(ledger.weekAt(index), day)
-}
-
-export function logsOfWeek(ledger: Ledger): DayLog[] {
-  return daysOf(ledger.week).filter(day => day <= ledger.today).map(ledger.logOn)
+  return index < 1 || day > ledger.today ? null : budgetOn(ledger.weekAt(index), day)
 }
 
 export function todayStat(ledger: Ledger): DayStat {

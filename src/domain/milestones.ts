@@ -28,8 +28,9 @@ export interface Milestone {
 /** The day on which each milestone was earned, by key. */
 export type Earned = Record<string, Day>
 
-export const MILESTONES: Milestone[] = (Object.keys(TARGETS) as Measure[])
-  .flatMap(measure => TARGETS[measure].map(target => ({ key: `${measure}-${target}`, measure, target })))
+export const MILESTONES: Milestone[] = (Object.keys(TARGETS) as Measure[]).flatMap(measure =>
+  TARGETS[measure].map(target => ({ key: `${measure}-${target}`, measure, target })),
+)
 
 export function measuresOfLog(log: DayLog): Measures {
   return {
@@ -45,8 +46,7 @@ export function newlyEarned(earned: Earned, measures: Measures): Milestone[] {
 
 /** The locked milestone that is closest to done, among those that `measures` covers. */
 export function nextMilestone(earned: Earned, measures: Measures): { milestone: Milestone, share: number } | undefined {
-  return MILESTONES
-    .filter(({ key, measure }) => measure in measures && !(key in earned))
+  return MILESTONES.filter(({ key, measure }) => measure in measures && !(key in earned))
     .map(milestone => ({ milestone, share: (measures[milestone.measure] ?? 0) / milestone.target }))
     .sort((one, other) => other.share - one.share || one.milestone.target - other.milestone.target)[0]
 }

@@ -7,14 +7,7 @@ export function priceOfPuffs(puffs: number, { unitPrice, puffsPerUnit }: Cost): 
 
 /** `avoidedThrough` gives the running count of puffs avoided up to the end of a week. */
 export function savedThrough(week: number, profile: Profile, avoidedThrough: (week: number) => number): Big {
-  const periods = [
-    ...profile.earlierCosts,
-    ...profile.cost
-      ? [
-          { lastWeek: week, cost: profile.cost },
-        ]
-      : [],
-  ]
+  const periods = [...profile.earlierCosts, ...(profile.cost ? [{ lastWeek: week, cost: profile.cost }] : [])]
   let saved = new Big(0)
   let priced = 0
   for (const { lastWeek, cost } of periods) {

@@ -35,49 +35,40 @@ export interface Savings {
 /** The latest `count` weeks, oldest first and ending with the current one. */
 export function recentWeeks(ledger: Ledger, count: number): WeekResult[] {
   const first = Math.max(1, ledger.week.index - count + 1)
-  return Array.from({ length: ledger.week.index - first + 1 }, (_, position) =>
-    ({
-      week: ledger.weekAt(first + position),
-      usage: usageOf(ledger.totalsAt(first + position).days),
-    }))
+  return Array.from({ length: ledger.week.index - first + 1 }, (_, position) => ({
+    week: ledger.weekAt(first + position),
+    usage: usageOf(ledger.totalsAt(first + position).days),
+  }))
 }
 
 export function outlookOf(ledger: Ledger): Outlook {
-  const { week, profile: { terms, startDay } } = ledger
+  const {
+    week,
+    profile: { terms, startDay },
+  } = ledger
   const usage = usageOf(ledger.totalsAt(week.index).days)
-  const weeks = projectWeeks({
-    index: week.index,
-    budget: budgetOf(week),
-  }, terms, usage)
-  const dated = (found?: ProjectedWeek): Outlook['goal'] => found
-    ? {
-        index: found.index,
-        day: weekStartOf(found.index, startDay),
-      }
-    : null
+  const weeks = projectWeeks({ index: week.index, budget: budgetOf(week) }, terms, usage)
+  const dated = (found?: ProjectedWeek): Outlook['goal'] =>
+    found ? { index: found.index, day: weekStartOf(found.index, startDay) } : null
   return {
     weeks,
     followsLog: usage !== null,
     nextHold: dated(weeks.find(({ reason }) => reason === 'hold')),
-    goal: budgetOf(week) <= terms.goal
-      ? null
-      : dated(weeks.at(-1)),
+    goal: budgetOf(week) <= terms.goal ? null : dated(weeks.at(-1)),
   }
 }
 
 /** Null without costs. */
 export function savingsOf(ledger: Ledger): Savings | null {
-  const { week, profile: { cost, startDay }, summary } = ledger
+  const {
+    week,
+    profile: { cost, startDay },
+    summary,
+  } = ledger
   if (!cost)
     return null
-  const avoidedToday = ledger.today < startDay
-    ? 0
-    : puffsAvoided(todayStat(ledger), week.terms.baseline)
+  const avoidedToday = ledger.today < startDay ? 0 : puffsAvoided(todayStat(ledger), week.terms.baseline)
   const avoidedEarlier = ledger.totalsAt(week.index).days.reduce((sum, day) => sum + puffsAvoided(day, week.terms.baseline), 0)
   const today = priceOfPuffs(avoidedToday, cost)
-  return {
-    today,
-    week: priceOfPuffs(avoidedEarlier + avoidedToday, cost),
-    total: new Big(summary.saved).plus(today),
-  }
+  return { today, week: priceOfPuffs(avoidedEarlier + avoidedToday, cost), total: new Big(summary.saved).plus(today) }
 }

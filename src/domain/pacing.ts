@@ -6,9 +6,7 @@ const DAYS_NEEDED = 3
 
 /** The mean count in each hour, once enough days were logged as they happened. */
 export function usualHours(recentDays: readonly FinishedDay[]): number[] | null {
-  const timed = recentDays.flatMap(day => day.hours
-    ? [day.hours]
-    : [])
+  const timed = recentDays.flatMap(day => (day.hours ? [day.hours] : []))
   if (timed.length < DAYS_NEEDED)
     return null
   return timed[0]!.map((_, hour) => timed.reduce((sum, hours) => sum + hours[hour]!, 0) / timed.length)

@@ -32,35 +32,13 @@ export interface ClockReading {
 }
 
 export function startClock(now: number): PlanClock {
-  return {
-    week: 1,
-    seenAt: now,
-    openedFrom: now,
-    setbacks: [],
-  }
+  return { week: 1, seenAt: now, openedFrom: now, setbacks: [] }
 }
 
 function fallBack(clock: PlanClock, now: number, week: number): PlanClock {
   // Landing in the gap that the last jump skipped undoes that jump: its weeks were never lived.
-  const setback = now >= clock.openedFrom
-    ? []
-    : [
-        {
-          from: clock.seenAt,
-          to: now,
-          week: clock.week,
-          displaced: [],
-        },
-      ]
-  return {
-    week,
-    seenAt: now,
-    openedFrom: now,
-    setbacks: [
-      ...clock.setbacks,
-      ...setback,
-    ],
-  }
+  const setback = now >= clock.openedFrom ? [] : [{ from: clock.seenAt, to: now, week: clock.week, displaced: [] }]
+  return { week, seenAt: now, openedFrom: now, setbacks: [...clock.setbacks, ...setback] }
 }
 
 /**
@@ -72,10 +50,7 @@ export function readClock(clock: PlanClock, now: Moment, startDay: Day): ClockRe
   if (week < 1)
     return { clock, restored: [] }
   if (now.at < clock.seenAt && week < clock.week) {
-    return {
-      clock: fallBack(clock, now.at, week),
-      restored: [],
-    }
+    return { clock: fallBack(clock, now.at, week), restored: [] }
   }
 
   // Time that passes comes in small steps. A correction makes up the whole fall in one.
@@ -85,9 +60,7 @@ export function readClock(clock: PlanClock, now: Moment, startDay: Day): ClockRe
     clock: {
       week: planned,
       seenAt: now.at,
-      openedFrom: week > planned
-        ? clock.seenAt
-        : clock.openedFrom,
+      openedFrom: week > planned ? clock.seenAt : clock.openedFrom,
       setbacks: clock.setbacks.filter(({ from, to }) => now.at < from && now.at - to < SETBACK_MEMORY_MS),
     },
     restored: undone.flatMap(setback => setback.displaced).reverse(),
@@ -97,11 +70,7 @@ export function readClock(clock: PlanClock, now: Moment, startDay: Day): ClockRe
 /** Notes that `week` is now planned, over `displaced` if the store held one. */
 export function withWeekPlanned(clock: PlanClock, week: number, displaced: Week | undefined): PlanClock {
   const setbacks = clock.setbacks.map(setback =>
-    displaced && week <= setback.week
-      ? {
-          ...setback,
-          displaced: [...setback.displaced, displaced],
-        }
-      : setback)
+    displaced && week <= setback.week ? { ...setback, displaced: [...setback.displaced, displaced] } : setback,
+  )
   return { ...clock, week, setbacks }
 }

@@ -11,7 +11,8 @@ import { budgetOf } from './week'
 const HEAVY_WEEK_RATIO = 1.5
 const BASELINE_DRIFT = 0.25
 
-export type PromptKind = 'clock' | 'away' | 'review' | 'recalculation' | 'baseline' | 'heavyWeek' | 'newBaseline' | 'yesterday' | 'setUpDay'
+export type PromptKind
+  = 'clock' | 'away' | 'review' | 'recalculation' | 'baseline' | 'heavyWeek' | 'newBaseline' | 'yesterday' | 'setUpDay'
 
 /** Something that Today asks or offers. */
 export interface Prompt {
@@ -30,43 +31,27 @@ type Finder = (ledger: Ledger) => { occasion: string | number, figure?: number }
 function breakStart({ summary: { tally }, today }: Ledger): Day | null {
   if (isBreak(tally.lastConfirmedDay, today))
     return tally.lastConfirmedDay
-  return tally.lastBreak && today - tally.lastBreak.until < DAYS_IN_WEEK
-    ? tally.lastBreak.from
-    : null
+  return tally.lastBreak && today - tally.lastBreak.until < DAYS_IN_WEEK ? tally.lastBreak.from : null
 }
 
 /** The budget in force before a break of two weeks or more that has just ended. */
 export function budgetBeforeBreak(ledger: Ledger): number | null {
   const from = breakStart(ledger)
-  return from === null
-    ? null
-    : budgetFor(ledger, from)
+  return from === null ? null : budgetFor(ledger, from)
 }
 
 // In order of importance: Today shows one at a time.
 const FINDERS: Record<PromptKind, Finder> = {
   // A flight west can put today one date before the set-up day.
-  clock: ({ today, profile }) => today < profile.startDay - 1
-    ? { occasion: today }
-    : null,
+  clock: ({ today, profile }) => (today < profile.startDay - 1 ? { occasion: today } : null),
   away: (ledger) => {
     const figure = budgetBeforeBreak(ledger)
-    return figure === null
-      ? null
-      : {
-          occasion: breakStart(ledger)!,
-          figure,
-        }
+    return figure === null ? null : { occasion: breakStart(ledger)!, figure }
   },
-  review: ({ week }) => week.step && {
-    occasion: week.index,
-    figure: budgetOf(week),
-  },
+  review: ({ week }) => week.step && { occasion: week.index, figure: budgetOf(week) },
   recalculation: (ledger) => {
     const figure = correctedBudget(ledger)
-    return figure === null
-      ? null
-      : { occasion: `${ledger.week.index}/${figure}`, figure }
+    return figure === null ? null : { occasion: `${ledger.week.index}/${figure}`, figure }
   },
   baseline: ({ week, profile: { terms } }) => {
     if (week.index !== 2 || !week.step?.usage)
@@ -74,23 +59,16 @@ const FINDERS: Record<PromptKind, Finder> = {
     const average = averageOf(week.step.usage)
     const figure = Math.min(BASELINE.max, Math.round(average))
     const isFarOff = Math.abs(average - terms.baseline) > terms.baseline * BASELINE_DRIFT
-    return isFarOff && figure > terms.goal && figure !== terms.baseline
-      ? { occasion: week.index, figure }
-      : null
+    return isFarOff && figure > terms.goal && figure !== terms.baseline ? { occasion: week.index, figure } : null
   },
-  heavyWeek: ({ week: { index, step } }) => step?.usage && averageOf(step.usage) > step.previousBudget * HEAVY_WEEK_RATIO
-    ? {
-        occasion: index,
-        figure: Math.ceil(averageOf(step.usage)),
-      }
-    : null,
-  newBaseline: ({ week, profile: { terms } }) => terms.baseline === week.terms.baseline
-    ? null
-    : { occasion: `${week.index}/${terms.baseline}`, figure: terms.baseline },
-  yesterday: ({ summary: { yesterday }, today }) =>
-    yesterday?.state === 'unknown' || yesterday?.state === 'opened'
-      ? { occasion: today }
+  heavyWeek: ({ week: { index, step } }) =>
+    step?.usage && averageOf(step.usage) > step.previousBudget * HEAVY_WEEK_RATIO
+      ? { occasion: index, figure: Math.ceil(averageOf(step.usage)) }
       : null,
+  newBaseline: ({ week, profile: { terms } }) =>
+    terms.baseline === week.terms.baseline ? null : { occasion: `${week.index}/${terms.baseline}`, figure: terms.baseline },
+  yesterday: ({ summary: { yesterday }, today }) =>
+    yesterday?.state === 'unknown' || yesterday?.state === 'opened' ? { occasion: today } : null,
   setUpDay: ({ today, profile, todayLog }) =>
     today === profile.startDay && !todayLog.mark && todayLog.entries.every(entry => entry.kind !== 'total')
       ? { occasion: today }
@@ -104,11 +82,7 @@ export const LEVEL_PROMPTS: PromptKind[] = ['away', 'heavyWeek', 'newBaseline']
 
 export function promptOf(kind: PromptKind, ledger: Ledger): Prompt | null {
   const found = FINDERS[kind](ledger)
-  return found && {
-    kind,
-    occasion: String(found.occasion),
-    figure: found.figure ?? 0,
-  }
+  return found && { kind, occasion: String(found.occasion), figure: found.figure ?? 0 }
 }
 
 export function openPrompt(ledger: Ledger, answered: Answered, kinds: readonly PromptKind[] = PROMPT_KINDS): Prompt | null {

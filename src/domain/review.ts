@@ -36,9 +36,7 @@ function doubtAbout(stat: DayStat, usual: number, isPartDay: boolean): Doubt | n
     return null
   if (isPartDay && stat.total < usual * PART_DAY_SHARE)
     return 'partDay'
-  return usual >= SMALL_COUNT && stat.total < usual * FAR_BELOW_SHARE
-    ? 'farBelow'
-    : null
+  return usual >= SMALL_COUNT && stat.total < usual * FAR_BELOW_SHARE ? 'farBelow' : null
 }
 
 export function reviewDays(ledger: Ledger, week: Week): ReviewedDay[] {
@@ -49,13 +47,7 @@ export function reviewDays(ledger: Ledger, week: Week): ReviewedDay[] {
     const budget = budgetOn(week, day)
     const others = stats.filter(other => other !== stat && other.state === 'logged').map(other => other.total)
     const isPartDay = day === ledger.profile.startDay && ledger.logOn(day).entries.every(entry => entry.kind !== 'total')
-    return {
-      total: stat.total,
-      state: stat.state,
-      day,
-      budget,
-      doubt: doubtAbout(stat, median(others) ?? budget, isPartDay),
-    }
+    return { total: stat.total, state: stat.state, day, budget, doubt: doubtAbout(stat, median(others) ?? budget, isPartDay) }
   })
 }
 
@@ -74,12 +66,7 @@ export function recalculate(ledger: Ledger, leftOut: LeftOut = {}): Step | null 
   const stats = ledger.totalsAt(previous.index).days
   const days = daysOf(previous).map((day, position) => {
     const choice = leftOut[day]
-    return choice === undefined
-      ? stats[position]!
-      : statOf({
-          ...ledger.logOn(day),
-          mark: choice ? 'notFullyLogged' : null,
-        })
+    return choice === undefined ? stats[position]! : statOf({ ...ledger.logOn(day), mark: choice ? 'notFullyLogged' : null })
   })
   return stepAfter(previous, days, ledger.week.terms)
 }
@@ -87,7 +74,15 @@ export function recalculate(ledger: Ledger, leftOut: LeftOut = {}): Step | null 
 /** The budget that corrections to last week would give, if it differs from the one that the rule set. */
 export function correctedBudget(ledger: Ledger): number | null {
   const step = recalculate(ledger)
-  return step && step.budget !== ledger.week.step?.budget && step.budget !== budgetOf(ledger.week)
-    ? step.budget
-    : null
+  return step && step.budget !== ledger.week.step?.budget && step.budget !== budgetOf(ledger.week) ? step.budget : null
+}
+
+export function isLeftOut({ day, state }: ReviewedDay, leftOut: LeftOut): boolean {
+  return leftOut[day] ?? state === 'notFullyLogged'
+}
+
+/** Keeps only choices that differ from what is saved, so that a day put back keeps its No puffs mark. */
+export function withLeftOut(days: readonly ReviewedDay[], choices: LeftOut): LeftOut {
+  const changed = days.filter(day => day.state !== 'unknown' && isLeftOut(day, choices) !== isLeftOut(day, {}))
+  return Object.fromEntries(changed.map(({ day }) => [day, choices[day]]))
 }

@@ -18,8 +18,7 @@ export function latestRuns(entries: readonly Entry[], limit = Infinity): Run[] {
       runs.at(-1)!.push(entry)
     else if (runs.length < limit)
       runs.push([entry])
-    else
-      break
+    else break
     laterAt = entry.at
   }
   runs.forEach(run => run.reverse())
@@ -31,7 +30,5 @@ export function runAround(entries: readonly Entry[], id: number): Entry[] {
 }
 
 export function triggersIn(run: readonly Entry[]): (string | null)[] {
-  return [
-    ...new Set(run.map(entry => entry.triggerId)),
-  ]
+  return [...new Set(run.map(entry => entry.triggerId))]
 }

@@ -54,12 +54,7 @@ export function isBreak(lastConfirmedDay: Day, day: Day): boolean {
 export function finishDay(log: DayLog, isSetUpDay: boolean): FinishedDay {
   const stat = statOf(log)
   const isTimed = stat.state === 'logged' && !isSetUpDay && log.entries.every(entry => entry.kind !== 'total')
-  return {
-    ...stat,
-    hours: isTimed
-      ? puffsByHour(log.entries)
-      : null,
-  }
+  return { ...stat, hours: isTimed ? puffsByHour(log.entries) : null }
 }
 
 /** A budget that fell while nothing was logged is no achievement. */
@@ -69,7 +64,7 @@ function addStep(tally: Tally, { step, terms }: Week): Tally {
   return {
     ...tally,
     holdWeeks: tally.holdWeeks + Number(step.isHold),
-    bestCutPct: Math.max(tally.bestCutPct, Math.floor((terms.baseline - step.budget) * 100 / terms.baseline)),
+    bestCutPct: Math.max(tally.bestCutPct, Math.floor(((terms.baseline - step.budget) * 100) / terms.baseline)),
     goalsReached: tally.goalsReached + Number(step.budget <= terms.goal),
   }
 }
@@ -81,17 +76,16 @@ function addDay(tally: Tally, week: Week, day: Day, stat: DayStat): Tally {
     progressDays: tally.progressDays + Number(isWithin(stat, budgetOn(week, day))),
     daysWithLog: tally.daysWithLog + Number(stat.total > 0),
     avoided: tally.avoided + puffsAvoided(stat, week.terms.baseline),
-    lastConfirmedDay: isConfirmed(stat)
-      ? day
-      : tally.lastConfirmedDay,
-    lastBreak: endsBreak
-      ? { from: tally.lastConfirmedDay, until: day }
-      : tally.lastBreak,
+    lastConfirmedDay: isConfirmed(stat) ? day : tally.lastConfirmedDay,
+    lastBreak: endsBreak ? { from: tally.lastConfirmedDay, until: day } : tally.lastBreak,
   }
 }
 
 export function addWeek(before: Tally, week: Week, days: readonly DayStat[]): Tally {
-  const tally = days.reduce((sum, stat, position) => addDay(sum, week, addDays(week.startDay, position), stat), addStep(before, week))
+  const tally = days.reduce(
+    (sum, stat, position) => addDay(sum, week, addDays(week.startDay, position), stat),
+    addStep(before, week),
+  )
   if (days.length < DAYS_IN_WEEK || !days.some(isConfirmed))
     return tally
   const isFull = tally.progressDays - before.progressDays === DAYS_IN_WEEK

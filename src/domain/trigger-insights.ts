@@ -1,4 +1,6 @@
-import type { DayLog } from './day-log'
+import type { Day } from './day'
+import type { Ledger } from './ledger'
+import { daysFrom } from './day'
 import { puffsByHour } from './day-stat'
 
 export interface TriggerShare {
@@ -14,8 +16,9 @@ export interface TriggerInsights {
   hours: number[]
 }
 
-export function insightsOf(logs: readonly DayLog[]): TriggerInsights {
-  const entries = logs.flatMap(log => log.entries)
+/** Over the days from `first` to today. */
+export function insightsOf(ledger: Ledger, first: Day): TriggerInsights {
+  const entries = daysFrom(first, Math.max(0, ledger.today - first + 1)).flatMap(day => ledger.logOn(day).entries)
   const byTrigger = new Map<string, number>()
   let puffs = 0
   let untagged = 0
@@ -23,14 +26,10 @@ export function insightsOf(logs: readonly DayLog[]): TriggerInsights {
     puffs += count
     if (triggerId === null)
       untagged += count
-    else
-      byTrigger.set(triggerId, (byTrigger.get(triggerId) ?? 0) + count)
+    else byTrigger.set(triggerId, (byTrigger.get(triggerId) ?? 0) + count)
   }
-  const shares = [...byTrigger].map(([triggerId, tagged]) => ({ triggerId, puffs: tagged })).sort((one, other) => other.puffs - one.puffs)
-  return {
-    puffs,
-    untagged,
-    shares,
-    hours: puffsByHour(entries),
-  }
+  const shares = [...byTrigger]
+    .map(([triggerId, tagged]) => ({ triggerId, puffs: tagged }))
+    .sort((one, other) => other.puffs - one.puffs)
+  return { puffs, untagged, shares, hours: puffsByHour(entries) }
 }

@@ -3,15 +3,8 @@ import { refuse } from './checked'
 import { MAX_TRIGGER_NAME } from './limits'
 import { parseName } from './typed-input'
 
-export const BUILT_IN_TRIGGERS = [
-  'stress',
-  'boredom',
-  'coffee',
-  'meal',
-  'social',
-  'other',
-] as const
-export type BuiltInTrigger = typeof BUILT_IN_TRIGGERS[number]
+export const BUILT_IN_TRIGGERS = ['stress', 'boredom', 'coffee', 'meal', 'social', 'other'] as const
+export type BuiltInTrigger = (typeof BUILT_IN_TRIGGERS)[number]
 
 export interface Trigger {
   id: string
@@ -34,7 +27,5 @@ function foldCase(name: string): string {
 export function parseTriggerName(typed: string, takenNames: readonly string[]): Checked<string> {
   const name = parseName(typed, MAX_TRIGGER_NAME)
   const isTaken = name.value !== undefined && takenNames.map(foldCase).includes(foldCase(name.value))
-  return isTaken
-    ? refuse('nameTaken')
-    : name
+  return isTaken ? refuse('nameTaken') : name
 }

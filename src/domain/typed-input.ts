@@ -16,13 +16,13 @@ function tidy(text: string): string {
 
 /** NFKC turns full-width digits and marks into plain ones. It would also read "2²" as 22, so those stay as typed. */
 function tidyDigits(text: string): string {
-  return tidy(text).replace(/[\uFF01-\uFF5E]/g, wide => wide.normalize('NFKC')).replace(DASHES, '-')
+  return tidy(text)
+    .replace(/[\uFF01-\uFF5E]/g, wide => wide.normalize('NFKC'))
+    .replace(DASHES, '-')
 }
 
 function ungroup(text: string): string | null {
-  return /^\d+$/.test(text) || GROUPED_DIGITS.test(text)
-    ? text.replace(/\D/g, '')
-    : null
+  return /^\d+$/.test(text) || GROUPED_DIGITS.test(text) ? text.replace(/\D/g, '') : null
 }
 
 function refuseNumber(text: string, withSeparators: 'notWhole' | 'notDecimal'): Checked<never> {
@@ -30,9 +30,7 @@ function refuseNumber(text: string, withSeparators: 'notWhole' | 'notDecimal'): 
     return refuse('empty')
   if (/^- ?\d/.test(text))
     return refuse('negative')
-  return refuse(/^[\d .,]+$/.test(text)
-    ? withSeparators
-    : 'notDigits')
+  return refuse(/^[\d .,]+$/.test(text) ? withSeparators : 'notDigits')
 }
 
 export function parseWhole(typed: string, range: Range): Checked<number> {
@@ -41,9 +39,7 @@ export function parseWhole(typed: string, range: Range): Checked<number> {
   if (digits === null)
     return refuseNumber(text, 'notWhole')
   const value = Number(digits)
-  return value < range.min || value > range.max
-    ? refuse('outOfRange', range)
-    : { value }
+  return value < range.min || value > range.max ? refuse('outOfRange', range) : { value }
 }
 
 /** A positive decimal, as a string so that money stays exact. Either mark may be the decimal one. */
@@ -51,31 +47,21 @@ export function parseDecimal(typed: string, max: number): Checked<string> {
   const text = tidyDigits(typed)
   const [tail = '', mark, fraction] = FRACTION.exec(text) ?? []
   const whole = text.slice(0, text.length - tail.length)
-  const digits = ungroup(fraction
-    ? whole || '0'
-    : whole)
+  const digits = ungroup(fraction ? whole || '0' : whole)
   if (digits === null || (mark && whole.includes(mark)))
     return refuseNumber(text, 'notDecimal')
   const value = new Big(`${digits}.${fraction || 0}`)
-  return value.eq(0) || value.gt(max)
-    ? refuse('decimalOutOfRange', { max })
-    : {
-        value: value.toFixed(),
-      }
+  return value.eq(0) || value.gt(max) ? refuse('decimalOutOfRange', { max }) : { value: value.toFixed() }
 }
 
 export function parseBaseline(typed: string, goal: number): Checked<number> {
   const baseline = parseWhole(typed, BASELINE)
-  return baseline.value !== undefined && baseline.value <= goal
-    ? refuse('baselineNotAbove', { min: goal })
-    : baseline
+  return baseline.value !== undefined && baseline.value <= goal ? refuse('baselineNotAbove', { min: goal }) : baseline
 }
 
 export function parseGoal(typed: string, baseline: number): Checked<number> {
   const goal = parseWhole(typed, { min: 0, max: baseline - 1 })
-  return goal.problem?.code === 'outOfRange'
-    ? refuse('goalNotBelow', { max: baseline })
-    : goal
+  return goal.problem?.code === 'outOfRange' ? refuse('goalNotBelow', { max: baseline }) : goal
 }
 
 export function parsePhone(typed: string): Checked<string> {
@@ -87,23 +73,17 @@ export function parsePhone(typed: string): Checked<string> {
   if (!/^\+?\d*$/.test(value))
     return refuse('phoneCharacters')
   const digitCount = value.replace('+', '').length
-  return digitCount < PHONE_DIGITS.min || digitCount > PHONE_DIGITS.max
-    ? refuse('phoneLength', PHONE_DIGITS)
-    : { value }
+  return digitCount < PHONE_DIGITS.min || digitCount > PHONE_DIGITS.max ? refuse('phoneLength', PHONE_DIGITS) : { value }
 }
 
 export function parseName(typed: string, max: number): Checked<string> {
   const value = tidy(typed).normalize('NFC')
   if (value === '')
     return refuse('empty')
-  return [...value].length > max
-    ? refuse('tooLong', { max })
-    : { value }
+  return [...value].length > max ? refuse('tooLong', { max }) : { value }
 }
 
 export function parseCurrency(typed: string, knownCodes: readonly string[]): Checked<string> {
   const value = tidyDigits(typed).toUpperCase()
-  return knownCodes.includes(value)
-    ? { value }
-    : refuse('currency')
+  return knownCodes.includes(value) ? { value } : refuse('currency')
 }

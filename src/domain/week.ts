@@ -48,13 +48,7 @@ export function kindOf(week: Week): WeekKind {
 }
 
 export function firstWeek(startDay: Day, terms: Terms): Week {
-  return {
-    index: 1,
-    startDay,
-    budgets: everyDay(terms.baseline),
-    terms,
-    step: null,
-  }
+  return { index: 1, startDay, budgets: everyDay(terms.baseline), terms, step: null }
 }
 
 export function stepAfter(week: Week, days: readonly DayStat[], terms: Terms): Step {
@@ -63,20 +57,9 @@ export function stepAfter(week: Week, days: readonly DayStat[], terms: Terms): S
 
 export function weekAfter(week: Week, days: readonly DayStat[], terms: Terms): Week {
   const step = stepAfter(week, days, terms)
-  return {
-    index: week.index + 1,
-    startDay: addDays(week.startDay, DAYS_IN_WEEK),
-    budgets: everyDay(step.budget),
-    terms,
-    step,
-  }
+  return { index: week.index + 1, startDay: addDays(week.startDay, DAYS_IN_WEEK), budgets: everyDay(step.budget), terms, step }
 }
 
 export function withLevel(week: Week, level: number, from: Day): Week {
-  return {
-    ...week,
-    budgets: week.budgets.map((budget, position) => week.startDay + position < from
-      ? budget
-      : level),
-  }
+  return { ...week, budgets: week.budgets.map((budget, position) => (week.startDay + position < from ? budget : level)) }
 }

@@ -1,0 +1,57 @@
+import type { Moment, WallTime } from '@/domain/day'
+import { getCalendars } from 'expo-localization'
+import { MINUTE_MS, momentAt } from '@/domain/day'
+
+/** Offsets change only on the quarter hour, so one look-up serves many taps. */
+const OFFSET_STEP_MS = 15 * MINUTE_MS
+
+let zone: string | null = null
+let zoneClock: Intl.DateTimeFormat | null = null
+let lastLookUp = { step: Number.NaN, offset: 0 }
+
+function clockIn(timeZone: string | null): Intl.DateTimeFormat | null {
+  const digits = { year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric' } as const
+  try {
+    return timeZone ? new Intl.DateTimeFormat('en-US', { ...digits, timeZone, hour12: false }) : null
+  }
+  catch {
+    // Hermes rejects some names that phones report (facebook/hermes#1607). `Date` still has the zone from launch.
+    return null
+  }
+}
+
+function lookUpOffset(at: number): number {
+  const shown = zoneClock?.format(at).match(/\d+/g)?.map(Number)
+  if (!shown)
+    return 0 - new Date(at).getTimezoneOffset()
+  const [month = 1, day, year = 0, hour = 0, minute] = shown
+  return Math.round((Date.UTC(year, month - 1, day, hour % 24, minute) - at) / MINUTE_MS)
+}
+
+/** Hermes keeps `Date` in the old zone until a restart, so the zone comes from the phone instead. */
+export function refreshZone(): string | null {
+  const { timeZone } = getCalendars()[0]
+  if (timeZone !== zone) {
+    zone = timeZone
+    zoneClock = clockIn(timeZone)
+    lastLookUp = { step: Number.NaN, offset: 0 }
+  }
+  return zone
+}
+
+export function offsetAt(at: number): number {
+  const step = Math.floor(at / OFFSET_STEP_MS)
+  if (step !== lastLookUp.step) {
+    lastLookUp = { step, offset: lookUpOffset(step * OFFSET_STEP_MS) }
+  }
+  return lastLookUp.offset
+}
+
+export function now(): Moment {
+  const at = Date.now()
+  return { at, offset: offsetAt(at) }
+}
+
+export function momentHere(wall: WallTime): Moment {
+  return momentAt(wall, offsetAt)
+}
