@@ -1,0 +1,28 @@
+import type { Language } from '@/locales/languages'
+import type { ThemeChoice } from '@/theme/choices'
+
+export function applyTheme(choice: ThemeChoice): void {
+  document.documentElement.style.colorScheme = choice === 'system' ? 'light dark' : choice
+}
+
+export function applyLanguage(language: Language): void {
+  document.documentElement.lang = language
+}
+
+/** Escape stands in for a phone's back button. */
+export function onBack(goBack: () => void): () => void {
+  const onKey = (event: KeyboardEvent): unknown => event.key === 'Escape' && goBack()
+  addEventListener('keyup', onKey)
+  return () => removeEventListener('keyup', onKey)
+}
+
+/** Another tab has the same store open. Its changes arrive key by key, so this waits for the last. */
+export function onOutsideWrite(reload: () => void): () => void {
+  let settle: ReturnType<typeof setTimeout>
+  const onStorage = (): void => {
+    clearTimeout(settle)
+    settle = setTimeout(reload, 50)
+  }
+  addEventListener('storage', onStorage)
+  return () => removeEventListener('storage', onStorage)
+}

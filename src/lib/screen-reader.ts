@@ -1,0 +1,12 @@
+import { AccessibilityInfo } from 'react-native'
+
+export function announce(text: string): void {
+  AccessibilityInfo.announceForAccessibility(text)
+}
+
+/** Calls back with the state now, and on each change. */
+export function watchScreenReader(onChange: (isOn: boolean) => void): () => void {
+  void AccessibilityInfo.isScreenReaderEnabled().then(onChange)
+  const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', onChange)
+  return () => subscription.remove()
+}

@@ -1,0 +1,32 @@
+import { isoDate } from '@/domain/day'
+import { now } from '@/lib/clock'
+import { deleteExportedFiles, shareCsv } from '@/lib/export-file'
+import { reminders } from '@/lib/reminders'
+import { wipeRecords } from '@/lib/storage/records'
+import { buildCsv } from './csv-builder'
+import { ledgerAt } from './ledger-store'
+import { launch } from './lifecycle'
+import { closeSheet } from './sheet-store'
+import { hideToast } from './toast-store'
+
+export async function exportCsv(triggerName: (id: string) => string, onProgress: (share: number) => void): Promise<void> {
+  const ledger = ledgerAt(now())
+  await shareCsv(`puffs-${isoDate(ledger.today)}.csv`, await buildCsv(ledger, triggerName, onProgress))
+}
+
+/** A shared file may still be read after the share sheet closes, so it waits for the next launch. */
+export async function clearExports(): Promise<void> {
+  deleteExportedFiles()
+}
+
+export async function deleteAllData(): Promise<void> {
+  closeSheet()
+  hideToast()
+  try {
+    wipeRecords()
+  }
+  finally {
+    launch()
+  }
+  await Promise.all([reminders.cancel(), clearExports()])
+}

@@ -1,0 +1,66 @@
+import type { Changes } from './ledger-store'
+import type { Problem } from '@/domain/checked'
+import type { Day, Moment, WallTime } from '@/domain/day'
+import type { DayLog, Entry } from '@/domain/day-log'
+import { dayOf, momentAt, wallStamp, wallTimeOf } from '@/domain/day'
+import { addEntry, checkEntryTime, earliestLoggableDay, putEntry, removeEntries } from '@/domain/day-log'
+import { momentHere, now, offsetAt } from '@/lib/clock'
+import { logOn } from './books'
+import { apply, ledgerAt } from './ledger-store'
+import { forgetAdditionsOn } from './log-session'
+
+export interface EntryEdit {
+  count: number
+  time: WallTime
+  triggerId: string | null
+}
+
+function saveLogs(logs: NonNullable<Changes['logs']>): void {
+  apply(ledgerAt(now()), { logs })
+  forgetAdditionsOn(logs.map(([day]) => day))
+}
+
+/** Ids are unique only within a day, so an entry that arrives from elsewhere may need a new one. */
+function insert(log: DayLog, entry: Entry): DayLog {
+  return log.entries.some(({ id }) => id === entry.id) ? addEntry(log, entry, entry.updatedAt) : putEntry(log, entry)
+}
+
+/** An entry from a trip keeps that place's clock, as long as it stays on its day. */
+function editedMoment(entry: Entry, time: WallTime): Moment {
+  const wasAbroad = offsetAt(entry.at) !== entry.offset && time.day === dayOf(entry)
+  return wasAbroad ? momentAt(time, () => entry.offset) : momentHere(time)
+}
+
+export function earliestDayFor(entry: Entry, today: Day): Day {
+  return earliestLoggableDay(Math.min(dayOf(entry), today) as Day)
+}
+
+export function editEntry(entry: Entry, { count, time, triggerId }: EntryEdit): Problem | undefined {
+  const moment = now()
+  let edited: Entry = { ...entry, count, triggerId, updatedAt: moment.at }
+  if (wallStamp(time) !== wallStamp(wallTimeOf(entry))) {
+    const { value: when, problem } = checkEntryTime(editedMoment(entry, time), moment, earliestDayFor(entry, dayOf(moment)))
+    if (problem)
+      return problem
+    // Part of a day total that is given a time of day becomes an ordinary entry.
+    const isNowTimed = entry.kind === 'total' && time.minute !== wallTimeOf(entry).minute
+    edited = { ...edited, ...when, kind: isNowTimed ? 'bulk' : entry.kind }
+  }
+  const [from, to] = [dayOf(entry), dayOf(edited)]
+  saveLogs(
+    from === to
+      ? [[to, putEntry(logOn(to), edited)]]
+      : [
+          [from, removeEntries(logOn(from), [entry.id])],
+          [to, insert(logOn(to), edited)],
+        ],
+  )
+}
+
+export function deleteEntry(entry: Entry): void {
+  saveLogs([[dayOf(entry), removeEntries(logOn(dayOf(entry)), [entry.id])]])
+}
+
+export function restoreEntries(day: Day, entries: readonly Entry[]): void {
+  saveLogs([[day, entries.reduce(insert, logOn(day))]])
+}

@@ -1,0 +1,82 @@
+import type { Day, Moment } from '@/domain/day'
+import type { DayLog } from '@/domain/day-log'
+import type { Ledger, Summary } from '@/domain/ledger'
+import type { Profile } from '@/domain/profile'
+import type { Week } from '@/domain/week'
+import { create } from 'zustand'
+import { dayOf } from '@/domain/day'
+import { measuresOfLog } from '@/domain/milestones'
+import { weekIndexOn } from '@/domain/week'
+import { KEYS, storedDays } from '@/lib/storage/keys'
+import { write } from '@/lib/storage/records'
+import { commit } from '@/lib/storage/writer'
+import { logOn, retotal, totalsAt, weekAt } from './books'
+import { award, measuresOfSummary } from './milestone-store'
+import { rollOver } from './rollover'
+
+interface LedgerState {
+  phase: 'starting' | 'onboarding' | 'tracking' | 'newerFormat'
+  /** A new object after every change. Null outside the tracking phase. */
+  ledger: Ledger | null
+}
+
+export interface Changes {
+  logs?: [Day, DayLog][]
+  profile?: Profile
+  week?: Week
+}
+
+export const useLedgerStore = create<LedgerState>(() => ({ phase: 'starting', ledger: null }))
+
+export function publish(profile: Profile, summary: Summary, today: Day): Ledger {
+  const books = { profile, openDay: summary.day }
+  const ledger: Ledger = {
+    today,
+    todayLog: logOn(today),
+    profile,
+    week: weekAt(books, weekIndexOn(summary.day, profile.startDay)),
+    summary,
+    logOn,
+    weekAt: index => weekAt(books, index),
+    totalsAt: index => totalsAt(books, index),
+    storedDays,
+  }
+  commit()
+  useLedgerStore.setState({ phase: 'tracking', ledger })
+  return ledger
+}
+
+export function openLedger(profile: Profile, now: Moment): Ledger {
+  const summary = rollOver(profile, now)
+  award(measuresOfSummary(summary), dayOf(now))
+  return publish(profile, summary, dayOf(now))
+}
+
+/** The ledger for an action, rolled over first if the date has changed. */
+export function ledgerAt(now: Moment): Ledger {
+  const { ledger } = useLedgerStore.getState()
+  if (!ledger)
+    throw new Error('The plan is not set up yet')
+  return ledger.today === dayOf(now) ? ledger : openLedger(ledger.profile, now)
+}
+
+/** Saves changes as one, with the totals and milestones that follow. A change to today's log alone is one write. */
+export function apply(ledger: Ledger, { logs = [], profile, week }: Changes): void {
+  for (const [day, log] of logs) {
+    write(KEYS.log(day), log)
+    award(measuresOfLog(log), ledger.today)
+  }
+  if (profile)
+    write(KEYS.profile, profile)
+  if (week)
+    write(KEYS.week(week.index), week)
+
+  const books = { profile: profile ?? ledger.profile, openDay: ledger.summary.day }
+  const finishedDays = logs.map(([day]) => day).filter(day => day < books.openDay)
+  let { summary } = ledger
+  if (profile || week || finishedDays.length > 0) {
+    summary = retotal(books, finishedDays)
+    award(measuresOfSummary(summary), ledger.today)
+  }
+  publish(books.profile, summary, ledger.today)
+}
