@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react'
+import type { TextInputProps } from 'react-native'
+import type { Problem } from '@/domain/checked'
+import { use } from 'react'
+import { StyleSheet, TextInput } from 'react-native'
+import { useLanguage } from '@/hooks/use-language'
+import { useColors } from '@/hooks/use-theme'
+import { RADIUS, SPACE } from '@/theme/metrics'
+import { textSize } from '@/theme/text-size'
+import { fontFor, TYPE } from '@/theme/type'
+import { Copy } from './copy'
+import { InSheetContext } from './in-sheet'
+import { Column } from './layout'
+import { ProblemText } from './problem-text'
+import { SheetTextInput } from './sheet-parts'
+
+interface TextFieldProps extends TextInputProps {
+  label: string
+  problem: Problem | undefined
+  hint?: string
+  /** The one figure that a step or sheet asks for. */
+  large?: boolean
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: 52,
+    width: '100%',
+    borderWidth: 1,
+    borderRadius: RADIUS.tile,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+})
+
+/** Takes digits unless `inputMode` says otherwise. An empty field is not yet a mistake, so it shows no message. */
+export function TextField({ label, problem, hint, large, inputMode = 'numeric', ...props }: TextFieldProps): ReactNode {
+  const colors = useColors()
+  const language = useLanguage()
+  const Input = use(InSheetContext) ? SheetTextInput : TextInput
+  const { size, line, weight, maxScale } = TYPE[large ? 'display' : 'label']
+  const shown = problem?.code === 'empty' ? undefined : problem
+  const look = { color: colors.text, backgroundColor: colors.card, borderColor: shown ? colors.danger : colors.mark }
+
+  return (
+    <Column gap="sm">
+      <Copy type="smallLabel" tone="soft">
+        {label}
+      </Copy>
+      <Input
+        aria-label={label}
+        aria-invalid={shown !== undefined}
+        inputMode={inputMode}
+        returnKeyType="done"
+        autoCorrect={false}
+        selectTextOnFocus={inputMode === 'numeric'}
+        maxFontSizeMultiplier={maxScale}
+        style={[styles.input, { fontSize: textSize(size, line, maxScale).fontSize }, fontFor(weight, language), look]}
+        {...props}
+      />
+      {shown
+        ? (
+            <ProblemText problem={shown} />
+          )
+        : (
+            hint !== undefined && (
+              <Copy type="small" tone="soft">
+                {hint}
+              </Copy>
+            )
+          )}
+    </Column>
+  )
+}

@@ -1,0 +1,25 @@
+import { useEffect } from 'react'
+import { AppState } from 'react-native'
+import { closeTagWindow, TAG_WINDOW_MS, useLogSession } from '@/stores/log-session'
+import { useScreenReader } from './use-screen-reader'
+
+/** The id of the entry that the chips tag, or null once their time is up. With a screen reader it never is. */
+export function useTagTarget(): number | null {
+  const target = useLogSession(session => session.tagTarget)
+  const hasScreenReader = useScreenReader()
+
+  useEffect(() => {
+    if (!target || hasScreenReader)
+      return
+    const closesAt = target.since + TAG_WINDOW_MS
+    const timer = setTimeout(closeTagWindow, closesAt - Date.now())
+    // Timers stop in the background.
+    const subscription = AppState.addEventListener('change', () => Date.now() >= closesAt && closeTagWindow())
+    return () => {
+      clearTimeout(timer)
+      subscription.remove()
+    }
+  }, [target, hasScreenReader])
+
+  return target?.id ?? null
+}
