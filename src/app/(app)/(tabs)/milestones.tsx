@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { MilestoneTile } from '@/components/milestones/milestone-tile'
+import { TabPage } from '@/components/shell/tab-page'
+import { Row } from '@/components/ui/layout'
+import { MILESTONES } from '@/domain/milestones'
+import { useSaved } from '@/stores/saved-store'
+
+export default function Milestones(): ReactNode {
+  const { t } = useTranslation()
+  const earned = useSaved(saved => saved.earned)
+  return (
+    <TabPage
+      title={t('tab.milestones')}
+      body={t('milestones.count', { earned: Object.keys(earned).length, total: MILESTONES.length })}
+    >
+      <Row wrap style={{ alignItems: 'stretch' }}>
+        {MILESTONES.map(milestone => (
+          <MilestoneTile key={milestone.key} milestone={milestone} earnedOn={earned[milestone.key]} />
+        ))}
+      </Row>
+    </TabPage>
+  )
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { TabScreen } from '@/components/shell/tab-screen'
+import { BudgetRing } from '@/components/today/budget-ring'
+import { DayLinks } from '@/components/today/day-links'
+import { LatestRuns } from '@/components/today/latest-runs'
+import { PromptCard } from '@/components/today/prompt-card'
+import { PuffPad } from '@/components/today/puff-pad'
+import { QuickActions } from '@/components/today/quick-actions'
+import { RunTagOffer, TagStrip } from '@/components/today/tag-strip'
+import { WeekBanner } from '@/components/today/week-banner'
+import { PageFrame } from '@/components/ui/page'
+import { usePrompt } from '@/hooks/use-prompt'
+import { useColors } from '@/hooks/use-theme'
+import { COLUMN, SPACE } from '@/theme/metrics'
+
+const styles = StyleSheet.create({
+  upper: { flex: 1, borderBottomWidth: StyleSheet.hairlineWidth },
+  content: { ...COLUMN, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.lg, gap: SPACE.md },
+  offer: { position: 'absolute', left: SPACE.lg, right: SPACE.lg, bottom: SPACE.sm, pointerEvents: 'box-none' },
+})
+
+/** Only the upper half scrolls or changes height, so the tap target never moves. */
+export default function Today(): ReactNode {
+  const colors = useColors()
+  const { height } = useWindowDimensions()
+  const prompt = usePrompt()
+  const ringSize = Math.round(Math.min(280, Math.max(144, height * 0.26)))
+  const padHeight = Math.round(Math.min(220, Math.max(92, height * 0.25 - 50)))
+
+  return (
+    <TabScreen>
+      <PageFrame
+        inTab
+        footer={(
+          <>
+            <TagStrip />
+            <PuffPad height={padHeight} />
+            <QuickActions />
+          </>
+        )}
+      >
+        <View style={[styles.upper, { borderColor: colors.border }]}>
+          <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
+            <WeekBanner />
+            <BudgetRing size={ringSize} />
+            {prompt && <PromptCard prompt={prompt} />}
+            <LatestRuns />
+            <DayLinks />
+          </ScrollView>
+          <View style={styles.offer}>
+            <RunTagOffer />
+          </View>
+        </View>
+      </PageFrame>
+    </TabScreen>
+  )
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react'
+import { Stack } from 'expo-router'
+import { SheetHost } from '@/components/shell/sheet-host'
+import { usePhoneServices } from '@/providers/use-phone-services'
+import { useLedgerStore } from '@/stores/ledger-store'
+
+// A screen opened by a link still has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' }
+
+export default function AppLayout(): ReactNode {
+  usePhoneServices()
+  // After Delete all data, the screens must go before they read a ledger that is gone.
+  const hasLedger = useLedgerStore(state => state.ledger !== null)
+  return (
+    hasLedger && (
+      <SheetHost>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="sos" options={{ animation: 'slide_from_bottom' }} />
+        </Stack>
+      </SheetHost>
+    )
+  )
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { QuestionStep } from '@/components/onboarding/question-step'
+import { WelcomeStep } from '@/components/onboarding/welcome-step'
+import { Button } from '@/components/ui/button'
+import { Intro } from '@/components/ui/intro'
+import { Page } from '@/components/ui/page'
+import { StepHeader } from '@/components/ui/step-header'
+import { ONBOARDING_STEPS, useOnboarding } from '@/hooks/use-onboarding'
+
+export default function Welcome(): ReactNode {
+  const { t } = useTranslation()
+  const onboarding = useOnboarding()
+  const { position, canGoOn, back, next, skip } = onboarding
+  const step = ONBOARDING_STEPS[position]!
+  const header = <StepHeader step={position + 1} steps={ONBOARDING_STEPS.length} onBack={back} />
+
+  if (step === 'notice') {
+    return (
+      <Page header={header} footer={<Button testID="notice-accept" label={t('onboarding.accept')} onPress={next} />}>
+        <WelcomeStep />
+      </Page>
+    )
+  }
+
+  const footer = (
+    <>
+      {(step === 'cost' || step === 'reminder') && (
+        <Button testID="step-skip" look="quiet" compact label={t('common.skip')} onPress={skip} />
+      )}
+      <Button
+        testID="step-next"
+        label={t(step === 'reminder' ? 'onboarding.remindMe' : 'common.next')}
+        disabled={!canGoOn}
+        onPress={next}
+      />
+    </>
+  )
+  return (
+    <Page key={step} header={header} footer={footer}>
+      <Intro title={t(`onboarding.${step}Title`)} body={t(`onboarding.${step}Body`)} />
+      <QuestionStep step={step} onboarding={onboarding} />
+    </Page>
+  )
+}

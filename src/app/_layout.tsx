@@ -1,0 +1,53 @@
+import type { ErrorBoundaryProps } from 'expo-router'
+import type { ReactNode } from 'react'
+import { Stack } from 'expo-router'
+import { hide, preventAutoHideAsync } from 'expo-splash-screen'
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { DeadEnd } from '@/components/shell/dead-end'
+import { Notices } from '@/components/shell/notices'
+import { AppearanceProvider } from '@/providers/appearance-provider'
+import { useLaunch } from '@/providers/use-launch'
+import { useLedgerStore } from '@/stores/ledger-store'
+
+void preventAutoHideAsync()
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  const { t } = useTranslation()
+  useEffect(() => hide(), [])
+  return (
+    <AppearanceProvider>
+      <DeadEnd title={t('trouble.crashTitle')} body={t('trouble.crashBody')} action={{ label: t('trouble.retry'), run: retry }} />
+    </AppearanceProvider>
+  )
+}
+
+function Routes(): ReactNode {
+  const { t } = useTranslation()
+  const phase = useLedgerStore(state => state.phase)
+  if (phase === 'newerFormat')
+    return <DeadEnd title={t('trouble.newerTitle')} body={t('trouble.newerBody')} />
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+        <Stack.Protected guard={phase === 'tracking'}>
+          <Stack.Screen name="(app)" />
+        </Stack.Protected>
+        <Stack.Protected guard={phase !== 'tracking'}>
+          <Stack.Screen name="(onboarding)/welcome" />
+        </Stack.Protected>
+      </Stack>
+      <Notices />
+    </>
+  )
+}
+
+export default function RootLayout(): ReactNode {
+  const isReady = useLaunch()
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <AppearanceProvider>{isReady && <Routes />}</AppearanceProvider>
+    </GestureHandlerRootView>
+  )
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react'
+import type { Day } from '@/domain/day'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/button'
+import { CheckRow } from '@/components/ui/check-row'
+import { List } from '@/components/ui/list'
+import { Sheet } from '@/components/ui/sheet'
+import { DAY_MARKS, earliestLoggableDay } from '@/domain/day-log'
+import { useDayName } from '@/hooks/use-day-name'
+import { useLedgerPart } from '@/hooks/use-ledger'
+import { markDay } from '@/stores/log-actions'
+import { openSheet } from '@/stores/sheet-store'
+import { DayTotalSheet } from './day-total-sheet'
+
+export function DaySheet({ day }: { day: Day }): ReactNode {
+  const { t } = useTranslation()
+  const dayName = useDayName()
+  const today = useLedgerPart(ledger => ledger.today)
+  const log = useLedgerPart(ledger => ledger.logOn(day))
+  const marks = DAY_MARKS.filter(mark => mark !== 'noPuffs' || log.entries.length === 0)
+
+  return (
+    <Sheet title={dayName(day)}>
+      <List>
+        {marks.map(mark => (
+          <CheckRow
+            key={mark}
+            label={t(`day.${mark}`)}
+            detail={t(`day.${mark}Detail`)}
+            checked={log.mark === mark}
+            onPress={() => markDay(day, log.mark === mark ? null : mark)}
+          />
+        ))}
+      </List>
+      {day >= earliestLoggableDay(today) && day <= today && (
+        <Button label={t('day.totalTitle')} onPress={() => openSheet(<DayTotalSheet day={day} />)} />
+      )}
+    </Sheet>
+  )
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Chip } from '@/components/ui/chip'
+import { Copy } from '@/components/ui/copy'
+import { FormSheet } from '@/components/ui/form-sheet'
+import { Row } from '@/components/ui/layout'
+import { TextField } from '@/components/ui/text-field'
+import { levelChoices, levelRange } from '@/domain/level'
+import { parseWhole } from '@/domain/typed-input'
+import { budgetOf } from '@/domain/week'
+import { useLedgerPart } from '@/hooks/use-ledger'
+import { useTypedForm } from '@/hooks/use-typed-form'
+import { chooseLevel } from '@/stores/plan-actions'
+
+export function LevelSheet(): ReactNode {
+  const { t } = useTranslation()
+  const ledger = useLedgerPart(whole => whole)
+  const range = levelRange(ledger)
+  const form = useTypedForm({ level: String(Math.min(range.max, budgetOf(ledger.week))) })
+  const level = parseWhole(form.texts.level, range)
+
+  return (
+    <FormSheet title={t('level.title')} isDirty={form.isDirty} value={level.value} onSave={chooseLevel}>
+      <Copy type="small" tone="soft">
+        {t('level.body')}
+      </Copy>
+      <TextField
+        testID="level-input"
+        large
+        label={t('level.label')}
+        hint={t('level.hint', { ...range })}
+        problem={level.problem}
+        {...form.field('level')}
+      />
+      <Row wrap>
+        {levelChoices(ledger).map(choice => (
+          <Chip
+            key={choice.source}
+            label={t(`level.${choice.source}`, { level: choice.level })}
+            selected={choice.level === level.value}
+            onPress={() => form.field('level').onChangeText(String(choice.level))}
+          />
+        ))}
+      </Row>
+    </FormSheet>
+  )
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react'
+import type { Week } from '@/domain/week'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/button'
+import { Copy } from '@/components/ui/copy'
+import { LeadCard } from '@/components/ui/lead-card'
+import { budgetOf } from '@/domain/week'
+import { useFormat } from '@/hooks/use-language'
+import { useStepText } from '@/hooks/use-step-text'
+import { openSheet } from '@/stores/sheet-store'
+import { LevelSheet } from './level-sheet'
+
+export function ThisWeek({ week }: { week: Week }): ReactNode {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const stepText = useStepText()
+  const { baseline } = week.terms
+  const budget = budgetOf(week)
+  const planned = week.step ? stepText(week.step, week.terms) : t('plan.firstWeek')
+  const isChosen = budget !== (week.step?.budget ?? baseline)
+  // Rounded down, as the milestones are.
+  const share = format.percent(Math.floor(((baseline - budget) * 100) / baseline) / 100)
+
+  return (
+    <LeadCard label={t('plan.thisWeek')} figure={budget} testID="plan-budget">
+      <Copy>{isChosen ? t('plan.chosen') : planned}</Copy>
+      {budget !== baseline && (
+        <Copy type="small" tone="soft">
+          {t(budget < baseline ? 'plan.down' : 'plan.rose', { share, baseline })}
+        </Copy>
+      )}
+      <Button look="secondary" label={t('level.title')} onPress={() => openSheet(<LevelSheet />)} />
+    </LeadCard>
+  )
+}

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react'
+import type { Step } from '@/domain/budget'
+import type { Ledger } from '@/domain/ledger'
+import type { LeftOut } from '@/domain/review'
+import type { Week } from '@/domain/week'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/button'
+import { Copy } from '@/components/ui/copy'
+import { LeadCard } from '@/components/ui/lead-card'
+import { BackHeader, Page } from '@/components/ui/page'
+import { isCounted } from '@/domain/day-stat'
+import { correctedBudget, looksUnderLogged, recalculate, reviewDays, withLeftOut } from '@/domain/review'
+import { budgetOf } from '@/domain/week'
+import { useStepText } from '@/hooks/use-step-text'
+import { goBack } from '@/lib/navigation'
+import { takeRecalculation } from '@/stores/plan-actions'
+import { ReviewDays } from './review-days'
+
+function Preview({ step, week, onTake }: { step: Step, week: Week, onTake: () => void }): ReactNode {
+  const { t } = useTranslation()
+  const stepText = useStepText()
+  const figures = { budget: step.budget, current: budgetOf(week) }
+  return (
+    <>
+      <Copy testID="review-preview" aria-live="polite" type="small" maxScale={1.3}>
+        {`${stepText(step, week.terms)} ${t(figures.budget === figures.current ? 'review.previewSame' : 'review.preview', figures)}`}
+      </Copy>
+      <Button testID="review-take" label={t('review.take', figures)} onPress={onTake} />
+    </>
+  )
+}
+
+/** A closed week, and how it set the next. Only last week can still change a budget. */
+export function WeekReview({ ledger, index }: { ledger: Ledger, index: number }): ReactNode {
+  const { t } = useTranslation()
+  const stepText = useStepText()
+  const [leftOut, setLeftOut] = useState<LeftOut>({})
+  const week = ledger.weekAt(index)
+  const following = ledger.weekAt(index + 1)
+  const days = reviewDays(ledger, week)
+  const canCorrect = following.index === ledger.week.index && days.some(({ state }) => state !== 'unknown')
+  const hasCorrection = canCorrect && (Object.keys(leftOut).length > 0 || correctedBudget(ledger) !== null)
+  const choose = (choices: LeftOut): void => setLeftOut(withLeftOut(days, { ...leftOut, ...choices }))
+
+  const take = (): void => {
+    takeRecalculation(leftOut)
+    setLeftOut({})
+  }
+
+  return (
+    <Page
+      header={<BackHeader title={t('review.title', { index })} />}
+      footer={
+        hasCorrection
+          ? (
+              <Preview step={recalculate(ledger, leftOut)!} week={following} onTake={take} />
+            )
+          : (
+              <Button label={t('common.done')} onPress={goBack} />
+            )
+      }
+    >
+      <LeadCard label={t('review.result', { index: following.index })} figure={following.step!.budget} testID="review-budget">
+        <Copy>{stepText(following.step!, following.terms)}</Copy>
+      </LeadCard>
+      {canCorrect && (
+        <Copy type="small" tone="soft">
+          {t(looksUnderLogged(week, days) ? 'review.lowWeek' : 'review.leaveOutHint')}
+        </Copy>
+      )}
+      <ReviewDays days={days} leftOut={leftOut} onToggle={canCorrect ? (day, isOut) => choose({ [day]: isOut }) : undefined} />
+      {canCorrect && days.some(isCounted) && (
+        <Button
+          look="secondary"
+          label={t('review.leaveOutWeek')}
+          onPress={() => choose(Object.fromEntries(days.map(({ day }) => [day, true])))}
+        />
+      )}
+    </Page>
+  )
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react'
+import type { Ledger } from '@/domain/ledger'
+import { router } from 'expo-router'
+import ListIcon from 'lucide-react-native/icons/list'
+import Tag from 'lucide-react-native/icons/tag'
+import TrendingDown from 'lucide-react-native/icons/trending-down'
+import { useTranslation } from 'react-i18next'
+import { List, ListRow } from '@/components/ui/list'
+import { insightsOf } from '@/domain/trigger-insights'
+import { useTriggerName } from '@/hooks/use-trigger-name'
+
+export function ProgressLinks({ ledger }: { ledger: Ledger }): ReactNode {
+  const { t } = useTranslation()
+  const nameOf = useTriggerName()
+  const [top] = insightsOf(ledger, ledger.week.startDay).shares
+  const topText = top ? `${nameOf(top.triggerId)} (${t('common.puffs', { count: top.puffs })})` : t('progress.noTopTrigger')
+  return (
+    <List>
+      <ListRow icon={ListIcon} label={t('history.title')} onPress={() => router.push('/history')} />
+      <ListRow
+        icon={Tag}
+        label={t('insights.title')}
+        detail={t('progress.topTrigger', { trigger: topText })}
+        onPress={() => router.push('/triggers')}
+      />
+      <ListRow icon={TrendingDown} label={t('plan.title')} onPress={() => router.push('/plan')} />
+    </List>
+  )
+}

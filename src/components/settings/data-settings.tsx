@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react'
+import { router } from 'expo-router'
+import Download from 'lucide-react-native/icons/download'
+import Trash from 'lucide-react-native/icons/trash'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/button'
+import { Copy } from '@/components/ui/copy'
+import { List, ListRow } from '@/components/ui/list'
+import { Sheet } from '@/components/ui/sheet'
+import { useAttempt } from '@/hooks/use-attempt'
+import { useFormat } from '@/hooks/use-language'
+import { useIsPremium } from '@/hooks/use-premium'
+import { useTriggerName } from '@/hooks/use-trigger-name'
+import { deleteAllData, exportCsv } from '@/stores/data-actions'
+import { closeSheet, openSheet } from '@/stores/sheet-store'
+
+function DeleteSheet(): ReactNode {
+  const { t } = useTranslation()
+  const attempt = useAttempt()
+  return (
+    <Sheet title={t('settings.delete')}>
+      <Copy>{t('settings.deleteBody')}</Copy>
+      <Button
+        testID="delete-confirm"
+        look="danger"
+        label={t('settings.deleteConfirm')}
+        onPress={() => attempt(deleteAllData())}
+      />
+      <Button label={t('common.cancel')} onPress={closeSheet} />
+    </Sheet>
+  )
+}
+
+export function DataSettings(): ReactNode {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const attempt = useAttempt()
+  const nameOf = useTriggerName()
+  const isPremium = useIsPremium()
+  const [exported, setExported] = useState<number | null>(null)
+
+  const startExport = async (): Promise<void> => {
+    if (!isPremium)
+      return router.push('/paywall')
+    setExported(0)
+    await attempt(exportCsv(nameOf, setExported))
+    setExported(null)
+  }
+
+  const idleText = isPremium ? undefined : t('common.premium')
+  return (
+    <List title={t('settings.data')}>
+      <ListRow
+        icon={Download}
+        label={t('settings.export')}
+        value={exported === null ? idleText : t('settings.exporting', { share: format.percent(exported) })}
+        onPress={exported === null ? startExport : undefined}
+      />
+      <ListRow
+        icon={Trash}
+        tone="danger"
+        label={t('settings.delete')}
+        onPress={exported === null ? () => openSheet(<DeleteSheet />) : undefined}
+      />
+    </List>
+  )
+}

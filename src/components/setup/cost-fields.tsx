@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react'
+import type { CostForm } from '@/hooks/use-cost-form'
+import Big from 'big.js'
+import { useTranslation } from 'react-i18next'
+import { Copy } from '@/components/ui/copy'
+import { Segments } from '@/components/ui/segments'
+import { TextField } from '@/components/ui/text-field'
+import { DEVICE_TYPES } from '@/domain/profile'
+import { useFormat } from '@/hooks/use-language'
+
+export function CostFields({
+  form: { field, price, puffs, currency, deviceType, setDeviceType },
+}: {
+  form: CostForm
+}): ReactNode {
+  const { t } = useTranslation()
+  const format = useFormat()
+  const readAs = price.value && currency.value && t('cost.readAs', { price: format.money(new Big(price.value), currency.value) })
+  const isHalfFilled = (price.problem?.code === 'empty') !== (puffs.problem?.code === 'empty')
+  return (
+    <>
+      <Segments
+        label={t('cost.device')}
+        options={DEVICE_TYPES}
+        value={deviceType}
+        nameOf={type => t(`cost.${type}`)}
+        onChange={setDeviceType}
+      />
+      <TextField
+        testID="price-input"
+        inputMode="decimal"
+        label={t('cost.price')}
+        hint={readAs}
+        problem={price.problem}
+        {...field('price')}
+      />
+      <TextField testID="unit-puffs-input" label={t('cost.puffsPerUnit')} problem={puffs.problem} {...field('puffs')} />
+      <TextField
+        testID="currency-input"
+        inputMode="text"
+        autoCapitalize="characters"
+        label={t('cost.currency')}
+        problem={currency.problem}
+        {...field('currency')}
+      />
+      {isHalfFilled && (
+        <Copy type="small" tone="soft">
+          {t('cost.needsBoth')}
+        </Copy>
+      )}
+    </>
+  )
+}

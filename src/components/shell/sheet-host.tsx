@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react'
+import { Fragment } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSheet } from '@/stores/sheet-store'
+
+const styles = StyleSheet.create({ fill: { flex: 1 } })
+
+/** Draws the open sheet over the screens and tab bar, which leave the screen reader and the tab order meanwhile. */
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  const { sheet, serial } = useSheet()
+  const covered = sheet && { 'aria-hidden': true, 'inert': true }
+  return (
+    <>
+      <View collapsable={false} style={styles.fill} {...covered}>
+        {children}
+      </View>
+      <Fragment key={serial}>{sheet}</Fragment>
+    </>
+  )
+}

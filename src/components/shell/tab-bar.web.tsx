@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react'
+import { Tabs } from 'expo-router/js-tabs'
+import { useTranslation } from 'react-i18next'
+import { Copy } from '@/components/ui/copy'
+import { Icon } from '@/components/ui/icon'
+import { useColors } from '@/hooks/use-theme'
+import { TABS } from './tab-list'
+
+export function TabBar(): ReactNode {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const tabBarStyle = { height: 58, backgroundColor: colors.card, borderTopColor: colors.border }
+  return (
+    <Tabs screenOptions={{ headerShown: false, tabBarStyle, tabBarLabelPosition: 'below-icon' }}>
+      {TABS.map(({ name, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            tabBarIcon: ({ focused }) => <Icon shape={icon} tone={focused ? 'accent' : 'soft'} size={22} />,
+            tabBarLabel: ({ focused }) => (
+              <Copy
+                type="caption"
+                tone={focused ? 'accent' : 'soft'}
+                maxScale={1}
+                style={{ marginHorizontal: -5, maxWidth: 'auto' }}
+              >
+                {t(`tab.${name}`)}
+              </Copy>
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  )
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Copy } from '@/components/ui/copy'
+import { Column } from '@/components/ui/layout'
+import { Ring } from '@/components/ui/ring'
+import { puffsIn } from '@/domain/day-log'
+import { budgetOn } from '@/domain/week'
+import { useLedgerPart } from '@/hooks/use-ledger'
+import { textSize } from '@/theme/text-size'
+
+const ROOMY_SIZE = 190
+
+export function BudgetRing({ size }: { size: number }): ReactNode {
+  const { t } = useTranslation()
+  const total = useLedgerPart(ledger => puffsIn(ledger.todayLog.entries))
+  const budget = useLedgerPart(ledger => budgetOn(ledger.week, ledger.today))
+  const balance = t(total > budget ? 'today.overBy' : 'today.left', { puffs: Math.abs(budget - total) })
+  const digitSize = Math.round(size * (total < 10_000 ? 0.25 : 0.2))
+  const isRoomy = size >= ROOMY_SIZE
+
+  return (
+    // A budget of 0 has no first lap to fill, so any puff shows as the neutral second one.
+    <Ring size={size} share={budget > 0 ? total / budget : Math.min(2, total * 2)}>
+      <Column
+        accessible
+        role="img"
+        aria-label={`${t('today.spoken', { total, budget })}, ${balance}`}
+        centered
+        style={{ maxWidth: '100%' }}
+      >
+        <Copy testID="today-total" type="display" maxScale={1} style={textSize(digitSize, digitSize * 1.15, 1)}>
+          {total}
+        </Copy>
+        <Copy type={isRoomy ? 'label' : 'smallLabel'} tone="soft" maxScale={1}>
+          {'/ '}
+          <Copy testID="today-budget" type={isRoomy ? 'label' : 'smallLabel'} tone="soft" maxScale={1}>
+            {budget}
+          </Copy>
+        </Copy>
+        <Copy
+          type={isRoomy ? 'smallLabel' : 'caption'}
+          tone={total > budget ? 'soft' : 'accent'}
+          centered
+          maxScale={1}
+          style={{ marginTop: size / 40 }}
+        >
+          {balance}
+        </Copy>
+      </Column>
+    </Ring>
+  )
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react'
+import { router } from 'expo-router'
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import ListIcon from 'lucide-react-native/icons/list'
+import { useTranslation } from 'react-i18next'
+import { DaySheet } from '@/components/logging/day-sheet'
+import { List, ListRow } from '@/components/ui/list'
+import { useLedgerPart } from '@/hooks/use-ledger'
+import { openSheet } from '@/stores/sheet-store'
+
+export function DayLinks(): ReactNode {
+  const { t } = useTranslation()
+  const today = useLedgerPart(ledger => ledger.today)
+  const mark = useLedgerPart(ledger => ledger.todayLog.mark)
+  return (
+    <List>
+      <ListRow
+        icon={CalendarCheck}
+        label={t('today.wholeDay')}
+        value={mark ? t(`day.${mark}`) : undefined}
+        onPress={() => openSheet(<DaySheet day={today} />)}
+      />
+      <ListRow icon={ListIcon} label={t('today.allEntries')} onPress={() => router.push('/history')} />
+    </List>
+  )
+}

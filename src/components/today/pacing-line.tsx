@@ -1,0 +1,46 @@
+import type { TFunction } from 'i18next'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Copy } from '@/components/ui/copy'
+import { wallTimeOf } from '@/domain/day'
+import { puffsIn } from '@/domain/day-log'
+import { lastPuffAt, minutesSince, usualBy } from '@/domain/pacing'
+import { useLedgerPart } from '@/hooks/use-ledger'
+import { useNow } from '@/hooks/use-now'
+import { offsetAt } from '@/lib/clock'
+
+const REFRESH_MS = 20_000
+const AS_USUAL_SHARE = 0.05
+
+function sinceText(t: TFunction, minutes: number): string {
+  if (minutes === 0)
+    return t('today.lastPuffNow')
+  return minutes < 60
+    ? t('today.lastPuffMinutes', { minutes })
+    : t('today.lastPuffHours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 })
+}
+
+function comparisonText(t: TFunction, total: number, usual: number): string {
+  const puffs = Math.abs(total - usual)
+  return puffs <= usual * AS_USUAL_SHARE
+    ? t('today.asUsual')
+    : t(total < usual ? 'today.fewerThanUsual' : 'today.moreThanUsual', { puffs })
+}
+
+export function PacingLine(): ReactNode {
+  const { t } = useTranslation()
+  const now = useNow(REFRESH_MS)
+  const entries = useLedgerPart(ledger => ledger.todayLog.entries)
+  const summary = useLedgerPart(ledger => ledger.summary)
+  const lastAt = lastPuffAt(entries) ?? summary.lastPuffAt
+  const { minute } = wallTimeOf({ at: now, offset: offsetAt(now) })
+  const parts = [
+    lastAt === null ? t('today.firstHint') : sinceText(t, minutesSince(lastAt, now)),
+    ...(lastAt !== null && summary.usualHours ? [comparisonText(t, puffsIn(entries), usualBy(minute, summary.usualHours))] : []),
+  ]
+  return (
+    <Copy testID="pacing-line" type="small" tone="soft" centered maxScale={1.2}>
+      {parts.join(' · ')}
+    </Copy>
+  )
+}

@@ -1,0 +1,77 @@
+import type { TFunction } from 'i18next'
+import type { ReactNode } from 'react'
+import type { Day } from '@/domain/day'
+import type { Prompt } from '@/domain/prompts'
+import { router } from 'expo-router'
+import X from 'lucide-react-native/icons/x'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { DayTotalSheet } from '@/components/logging/day-total-sheet'
+import { LevelSheet } from '@/components/plan/level-sheet'
+import { Button, IconButton } from '@/components/ui/button'
+import { Card } from '@/components/ui/card'
+import { Copy } from '@/components/ui/copy'
+import { Column, Row } from '@/components/ui/layout'
+import { addDays } from '@/domain/day'
+import { useLedgerPart } from '@/hooks/use-ledger'
+import { restartPlanToday } from '@/stores/lifecycle'
+import { markDay } from '@/stores/log-actions'
+import { changeTerms, dismissPrompt, takeRecalculation } from '@/stores/plan-actions'
+import { openSheet } from '@/stores/sheet-store'
+import { SPACE } from '@/theme/metrics'
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.md, gap: SPACE.sm },
+  top: { alignItems: 'flex-start', marginRight: -SPACE.md },
+  dismiss: { marginTop: -SPACE.sm },
+})
+
+function answersTo({ kind, figure }: Prompt, today: Day, t: TFunction): [label: string, run: () => void][] {
+  const yesterday = addDays(today, -1)
+  switch (kind) {
+    case 'clock':
+      return [[t('prompt.clock.action'), restartPlanToday]]
+    case 'review':
+      return [[t('prompt.review.action'), () => router.push('/review')]]
+    case 'recalculation':
+      return [[t('prompt.recalculation.action', { figure }), () => takeRecalculation()]]
+    case 'baseline':
+      return [[t('prompt.baseline.action', { figure }), () => changeTerms({ baseline: figure })]]
+    case 'setUpDay':
+      return [[t('prompt.setUpDay.action'), () => openSheet(<DayTotalSheet day={today} />)]]
+    case 'yesterday':
+      return [
+        [t('day.noPuffs'), () => markDay(yesterday, 'noPuffs')],
+        [t('prompt.yesterday.action'), () => openSheet(<DayTotalSheet day={yesterday} />)],
+        [t('prompt.yesterday.notLogged'), () => markDay(yesterday, 'notFullyLogged')],
+      ]
+    default:
+      return [[t('level.title'), () => openSheet(<LevelSheet />)]]
+  }
+}
+
+export function PromptCard({ prompt }: { prompt: Prompt }): ReactNode {
+  const { t } = useTranslation()
+  const today = useLedgerPart(ledger => ledger.today)
+  const { kind, figure } = prompt
+  return (
+    <Card testID={`prompt-${kind}`} style={styles.card}>
+      <Row gap="xs" style={styles.top}>
+        <Column fill>
+          <Copy type="smallLabel">{t(`prompt.${kind}.title`, { figure })}</Copy>
+          <Copy type="small" tone="soft">
+            {t(`prompt.${kind}.body`, { figure })}
+          </Copy>
+        </Column>
+        <Column style={styles.dismiss}>
+          <IconButton plain icon={X} label={t('prompt.dismiss')} onPress={() => dismissPrompt(kind)} />
+        </Column>
+      </Row>
+      <Row wrap>
+        {answersTo(prompt, today, t).map(([label, run]) => (
+          <Button key={label} look="secondary" compact label={label} onPress={run} />
+        ))}
+      </Row>
+    </Card>
+  )
+}

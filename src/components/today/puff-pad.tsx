@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react'
+import Plus from 'lucide-react-native/icons/plus'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet } from 'react-native'
+import { Copy } from '@/components/ui/copy'
+import { Icon } from '@/components/ui/icon'
+import { budgetOn } from '@/domain/week'
+import { useLedgerPart } from '@/hooks/use-ledger'
+import { useColors } from '@/hooks/use-theme'
+import { feelPuff } from '@/lib/haptics'
+import { announce } from '@/lib/screen-reader'
+import { logPuff } from '@/stores/log-actions'
+import { RADIUS, SPACE } from '@/theme/metrics'
+
+const styles = StyleSheet.create({
+  pad: { alignItems: 'center', justifyContent: 'center', gap: SPACE.xs, borderRadius: RADIUS.sheet, userSelect: 'none' },
+})
+
+/** A press changes only its colour: a target that shrank could slip from under a fast thumb. */
+export function PuffPad({ height }: { height: number }): ReactNode {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const budget = useLedgerPart(ledger => budgetOn(ledger.week, ledger.today))
+
+  const log = (): void => {
+    const total = logPuff()
+    feelPuff()
+    announce(t('today.spoken', { total, budget }))
+  }
+
+  return (
+    <Pressable
+      testID="log-puff"
+      role="button"
+      onPress={log}
+      pressRetentionOffset={height}
+      style={({ pressed }) => [styles.pad, { height, backgroundColor: pressed ? colors.actionPressed : colors.action }]}
+    >
+      <Icon shape={Plus} tone="onAction" size={Math.round(height / 3.2)} />
+      <Copy type="title" tone="onAction">
+        {t('today.logPuff')}
+      </Copy>
+    </Pressable>
+  )
+}

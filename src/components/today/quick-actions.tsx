@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react'
+import { router } from 'expo-router'
+import LifeBuoy from 'lucide-react-native/icons/life-buoy'
+import Plus from 'lucide-react-native/icons/plus'
+import Undo2 from 'lucide-react-native/icons/undo-2'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { BulkSheet } from '@/components/logging/bulk-sheet'
+import { Button } from '@/components/ui/button'
+import { Row } from '@/components/ui/layout'
+import { useDayName } from '@/hooks/use-day-name'
+import { useLedgerPart } from '@/hooks/use-ledger'
+import { restoreEntries } from '@/stores/entry-actions'
+import { undoLast } from '@/stores/log-actions'
+import { useLogSession } from '@/stores/log-session'
+import { openSheet } from '@/stores/sheet-store'
+import { showToast } from '@/stores/toast-store'
+import { SPACE } from '@/theme/metrics'
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1, gap: SPACE.xs, paddingHorizontal: SPACE.sm } })
+const ACTION = { look: 'secondary', compact: true, maxScale: 1, style: styles.action } as const
+
+export function QuickActions(): ReactNode {
+  const { t } = useTranslation()
+  const dayName = useDayName()
+  const hasEntries = useLedgerPart(ledger => ledger.todayLog.entries.length > 0)
+  const hasAdditions = useLogSession(session => session.additions.length > 0)
+
+  const undo = (): void => {
+    const undone = undoLast()
+    if (!undone)
+      return
+    const { day, puffs, total, entries } = undone
+    showToast({
+      text: `${t('today.undone', { count: puffs })} · ${dayName(day)}: ${total}`,
+      // One puff is quicker to tap again.
+      action: puffs > 1 ? { label: t('today.putBack'), run: () => restoreEntries(day, entries) } : undefined,
+    })
+  }
+
+  return (
+    <Row>
+      <Button
+        {...ACTION}
+        testID="undo"
+        icon={Undo2}
+        label={t('common.undo')}
+        disabled={!hasEntries && !hasAdditions}
+        onPress={undo}
+      />
+      <Button
+        {...ACTION}
+        testID="open-bulk"
+        icon={Plus}
+        label={t('today.several')}
+        aria-label={t('today.severalSpoken')}
+        onPress={() => openSheet(<BulkSheet />)}
+      />
+      <Button
+        {...ACTION}
+        testID="open-sos"
+        icon={LifeBuoy}
+        label={t('today.sos')}
+        aria-label={t('today.sosSpoken')}
+        onPress={() => router.push('/sos')}
+      />
+    </Row>
+  )
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react'
+import { router } from 'expo-router'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Copy } from '@/components/ui/copy'
+import { Icon } from '@/components/ui/icon'
+import { Touch } from '@/components/ui/touch'
+import { budgetOn, kindOf } from '@/domain/week'
+import { useLedgerPart } from '@/hooks/use-ledger'
+import { useColors } from '@/hooks/use-theme'
+import { RADIUS, SPACE } from '@/theme/metrics'
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    maxWidth: '100%',
+    gap: SPACE.xs,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.sheet,
+  },
+})
+
+export function WeekBanner(): ReactNode {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const week = useLedgerPart(ledger => ledger.week)
+  const today = useLedgerPart(ledger => ledger.today)
+  return (
+    <Touch
+      testID="week-banner"
+      accessibilityHint={t('today.bannerHint')}
+      onPress={() => router.push('/plan')}
+      style={[styles.banner, { backgroundColor: colors.card, borderColor: colors.border }]}
+    >
+      <Copy type="smallLabel" centered maxScale={1.5}>
+        {t(`today.banner.${kindOf(week)}`, { index: week.index, budget: budgetOn(week, today) })}
+      </Copy>
+      <Icon shape={ChevronRight} tone="soft" size={16} />
+    </Touch>
+  )
+}

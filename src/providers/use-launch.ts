@@ -1,0 +1,52 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium'
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold'
+import { useFonts } from 'expo-font'
+import { hide } from 'expo-splash-screen'
+import { useEffect, useState } from 'react'
+import { AppState } from 'react-native'
+import { MINUTE_MS } from '@/domain/day'
+import { onOutsideWrite } from '@/lib/host'
+import { commit } from '@/lib/storage/writer'
+import { clearExports } from '@/stores/data-actions'
+import { followClock, followOutsideChange, launch, returnToForeground } from '@/stores/lifecycle'
+
+/** Midnight falls on a whole minute in every zone. */
+function everyMinute(run: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>
+  const wait = (): void => {
+    timer = setTimeout(
+      () => {
+        wait()
+        run()
+      },
+      MINUTE_MS - (Date.now() % MINUTE_MS),
+    )
+  }
+  wait()
+  return () => clearTimeout(timer)
+}
+
+/** Opens the store and keeps it in step with the clock. True once there is something to draw. */
+export function useLaunch(): boolean {
+  const [hasFonts, fontError] = useFonts({ Inter_400Regular, Inter_500Medium, Inter_700Bold })
+  const [isOpen, setIsOpen] = useState(false)
+
+  useEffect(() => {
+    launch()
+    // eslint-disable-next-line react/set-state-in-effect -- the store must be open before the first screen draws
+    setIsOpen(true)
+    clearExports().catch(console.warn)
+    // Leaving is the last chance for a write that has not succeeded yet.
+    const subscription = AppState.addEventListener('change', state => (state === 'active' ? returnToForeground() : commit()))
+    const stops = [() => subscription.remove(), everyMinute(followClock), onOutsideWrite(followOutsideChange)]
+    return () => stops.forEach(stop => stop())
+  }, [])
+
+  const isReady = isOpen && (hasFonts || fontError !== null)
+  useEffect(() => {
+    if (isReady)
+      hide()
+  }, [isReady])
+  return isReady
+}
