@@ -19,7 +19,7 @@ export interface CostForm extends TypedForm<'price' | 'puffs' | 'currency'> {
 
 export function useCostForm(saved: CostDetails): CostForm {
   const form = useTypedForm({
-    price: saved.cost?.unitPrice ?? '',
+    price: saved.cost?.unitPrice.replace(/\.\d$/, '$&0') ?? '',
     puffs: String(saved.cost?.puffsPerUnit ?? ''),
     currency: saved.currency,
   })

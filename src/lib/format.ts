@@ -2,14 +2,14 @@ import type Big from 'big.js'
 import type { Locale } from 'date-fns'
 import type { Day } from '@/domain/day'
 import type { Language } from '@/locales/languages'
-import { UTCDateMini } from '@date-fns/utc/date/mini'
+
 import { format } from 'date-fns/format'
 import { de } from 'date-fns/locale/de'
 import { enUS } from 'date-fns/locale/en-US'
 import { fr } from 'date-fns/locale/fr'
 import { ko } from 'date-fns/locale/ko'
 import { pl } from 'date-fns/locale/pl'
-import { wallStamp } from '@/domain/day'
+import { isoDate } from '@/domain/day'
 import { hasMinorUnit, phoneUses24Hours } from './region'
 
 /** Four digits read better ungrouped: "1500 of 1500". */
@@ -39,9 +39,11 @@ export interface Formatter {
 function createFormatter(language: Language): Formatter {
   const dates = DATES[language]
   const uses24Hours = phoneUses24Hours() || dates.time === 'HH:mm'
-  // Days and minutes are wall-clock values, so UTC shows them as they are.
-  const show = (pattern: string, day: number, minute = 0): string =>
-    format(new UTCDateMini(wallStamp({ day: day as Day, minute })), pattern, { locale: dates.locale })
+  // Days and minutes have no zone. Noon, and a date on which no clocks change, show as they are in any.
+  const show = (pattern: string, day: Day): string =>
+    format(new Date(`${isoDate(day)}T12:00:00`), pattern, { locale: dates.locale })
+  const showTime = (pattern: string, minute: number): string =>
+    format(new Date(2021, 0, 12, 0, minute), uses24Hours ? 'HH:mm' : pattern, { locale: dates.locale })
   const [plain, grouped] = [false, true].map(
     useGrouping => new Intl.NumberFormat(language, { useGrouping, maximumFractionDigits: 1 }),
   )
@@ -57,8 +59,8 @@ function createFormatter(language: Language): Formatter {
     shortDate: day => show(dates.short, day),
     dayAndDate: day => show(dates.day, day),
     fullDate: day => show(dates.full, day),
-    time: minute => show(uses24Hours ? 'HH:mm' : dates.time, 0, minute),
-    hour: hour => show(uses24Hours ? 'HH:mm' : dates.hour, 0, hour * 60),
+    time: minute => showTime(dates.time, minute),
+    hour: hour => showTime(dates.hour, hour * 60),
     uses24Hours,
   }
 }

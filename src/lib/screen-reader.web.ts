@@ -6,6 +6,10 @@ export function announce(text: string): void {
   liveRegion.textContent = text
 }
 
+export function announceNext(text: string): void {
+  liveRegion.replaceChildren(liveRegion.lastChild ?? '', ` ${text}`)
+}
+
 /** A browser does not say whether one is on, and react-native-web always answers yes. */
 export function watchScreenReader(): () => void {
   return () => {}

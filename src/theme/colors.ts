@@ -12,6 +12,8 @@ const zinc = {
 } as const
 const blue = {
   50: '#EFF6FF',
+  100: '#DBEAFE',
+  900: '#1C3263',
   sky: '#38BDF8',
   300: '#93C5FD',
   500: '#3B82F6',
@@ -37,6 +39,7 @@ export interface Colors {
   onInverse: string
   accent: string
   accentWash: string
+  accentFill: string
   action: string
   actionPressed: string
   onAction: string
@@ -61,6 +64,7 @@ export const LIGHT: Colors = {
   onInverse: white,
   accent: blue[700],
   accentWash: blue[50],
+  accentFill: blue[100],
   danger: red[700],
   ringTo: blue[600],
 }
@@ -78,6 +82,7 @@ export const DARK: Colors = {
   onInverse: zinc[950],
   accent: blue[300],
   accentWash: blue[950],
+  accentFill: blue[900],
   danger: red[400],
   ringTo: blue[500],
 }

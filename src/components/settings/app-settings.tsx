@@ -5,7 +5,8 @@ import Globe from 'lucide-react-native/icons/globe'
 import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useTranslation } from 'react-i18next'
 import { CheckRow } from '@/components/ui/check-row'
-import { List, ListRow } from '@/components/ui/list'
+import { Column } from '@/components/ui/layout'
+import { List, ListRow, SectionTitle } from '@/components/ui/list'
 import { Segments } from '@/components/ui/segments'
 import { Sheet } from '@/components/ui/sheet'
 import { useLanguage } from '@/hooks/use-language'
@@ -62,13 +63,16 @@ export function AppSettings(): ReactNode {
           onPress={() => router.push('/paywall')}
         />
       </List>
-      <Segments
-        label={t('settings.theme')}
-        options={THEME_CHOICES}
-        value={theme}
-        nameOf={choice => t(`settings.${choice}`)}
-        onChange={choice => setPreferences({ theme: choice })}
-      />
+      <Column gap="sm">
+        <SectionTitle>{t('settings.theme')}</SectionTitle>
+        <Segments
+          label={t('settings.theme')}
+          options={THEME_CHOICES}
+          value={theme}
+          nameOf={choice => t(`settings.${choice}`)}
+          onChange={choice => setPreferences({ theme: choice })}
+        />
+      </Column>
     </>
   )
 }

@@ -1,11 +1,13 @@
+import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import type { Toast } from '@/stores/toast-store'
 import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Copy } from '@/components/ui/copy'
+import { Icon } from '@/components/ui/icon'
 import { Touch } from '@/components/ui/touch'
 import { useColors } from '@/hooks/use-theme'
-import { announce } from '@/lib/screen-reader'
+import { announceNext } from '@/lib/screen-reader'
 import { FLOAT_SHADOW, MIN_TARGET, RADIUS, SPACE } from '@/theme/metrics'
 
 const styles = StyleSheet.create({
@@ -23,14 +25,20 @@ const styles = StyleSheet.create({
   action: { textDecorationLine: 'underline' },
 })
 
+interface NoticePillProps extends Toast {
+  /** Marks good news, which is shown more softly. */
+  icon?: LucideIcon
+}
+
 /** Taps pass through all but its action, so it never stands between the user and the app. */
-export function NoticePill({ text, action }: Toast): ReactNode {
+export function NoticePill({ text, action, icon }: NoticePillProps): ReactNode {
   const colors = useColors()
-  useEffect(() => announce(text), [text])
+  useEffect(() => announceNext(text), [text])
   return (
-    <View testID="notice" style={[styles.pill, { backgroundColor: colors.inverse }]}>
+    <View testID="notice" style={[styles.pill, { backgroundColor: icon ? colors.accentFill : colors.inverse }]}>
+      {icon && <Icon shape={icon} tone="accent" />}
       <View style={styles.text}>
-        <Copy type="smallLabel" tone="onInverse" maxScale={1.5}>
+        <Copy type="smallLabel" tone={icon ? 'text' : 'onInverse'} maxScale={1.5}>
           {text}
         </Copy>
       </View>

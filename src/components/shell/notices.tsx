@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { usePathname } from 'expo-router'
+import Award from 'lucide-react-native/icons/award'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -54,6 +55,7 @@ function MilestoneNotice(): ReactNode {
   return (
     first && (
       <NoticePill
+        icon={Award}
         text={
           milestones.length > 1
             ? t('milestones.freshMany', { count: milestones.length })

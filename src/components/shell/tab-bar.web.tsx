@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
-import { Tabs } from 'expo-router/js-tabs'
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { Copy } from '@/components/ui/copy'
 import { Icon } from '@/components/ui/icon'
 import { useColors } from '@/hooks/use-theme'
@@ -11,7 +12,14 @@ export function TabBar(): ReactNode {
   const colors = useColors()
   const tabBarStyle = { height: 58, backgroundColor: colors.card, borderTopColor: colors.border }
   return (
-    <Tabs screenOptions={{ headerShown: false, tabBarStyle, tabBarLabelPosition: 'below-icon' }}>
+    <Tabs
+      tabBar={props => (
+        <View role="navigation">
+          <BottomTabBar {...props} />
+        </View>
+      )}
+      screenOptions={{ headerShown: false, tabBarStyle, tabBarLabelPosition: 'below-icon' }}
+    >
       {TABS.map(({ name, icon }) => (
         <Tabs.Screen
           key={name}

@@ -9,16 +9,11 @@ import { BREATH_CYCLES, breathAt } from '@/domain/craving'
 import { useNow } from '@/hooks/use-now'
 import { announce } from '@/lib/screen-reader'
 
-const SIZE = 232
 const EXHALED = 0.72
 
-const styles = StyleSheet.create({
-  stage: { height: SIZE, alignItems: 'center', justifyContent: 'center' },
-  lung: { position: 'absolute' },
-  words: { maxWidth: SIZE * 0.56 },
-})
+const styles = StyleSheet.create({ stage: { alignItems: 'center', justifyContent: 'center' }, lung: { position: 'absolute' } })
 
-export function Breathing(): ReactNode {
+export function Breathing({ size }: { size: number }): ReactNode {
   const { t } = useTranslation()
   const [startedAt] = useState(() => Date.now())
   const breath = breathAt(Math.max(0, useNow(250) - startedAt))
@@ -42,11 +37,11 @@ export function Breathing(): ReactNode {
 
   return (
     <>
-      <View style={styles.stage}>
+      <View style={[styles.stage, { height: size }]}>
         <Animated.View style={[styles.lung, lung]}>
-          <Ring size={SIZE} share={1} />
+          <Ring size={size} share={1} />
         </Animated.View>
-        <View style={styles.words}>
+        <View style={{ maxWidth: size * 0.56 }}>
           <Copy type="label" centered maxScale={1.1}>
             {instruction}
           </Copy>

@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
 })
 
 /** A press changes only its colour: a target that shrank could slip from under a fast thumb. */
-export function PuffPad({ height }: { height: number }): ReactNode {
+export function PuffPad({ height, onLog }: { height: number, onLog: () => void }): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
   const budget = useLedgerPart(ledger => budgetOn(ledger.week, ledger.today))
@@ -25,6 +25,7 @@ export function PuffPad({ height }: { height: number }): ReactNode {
   const log = (): void => {
     const total = logPuff()
     feelPuff()
+    onLog()
     announce(t('today.spoken', { total, budget }))
   }
 

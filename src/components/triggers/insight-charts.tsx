@@ -47,10 +47,7 @@ function ByTrigger({ insights: { puffs, untagged, shares } }: { insights: Trigge
         <Column key={share.triggerId} accessible gap="xs">
           <Row spread wrap>
             <Copy type="smallLabel">{nameOf(share.triggerId)}</Copy>
-            <Copy
-              type="small"
-              tone="soft"
-            >
+            <Copy type="small" tone="soft">
               {`${t('common.puffs', { count: share.puffs })} · ${format.percent(share.puffs / puffs)}`}
             </Copy>
           </Row>

@@ -26,7 +26,7 @@ export function IconDisc({ shape, tone = 'soft', size = 40 }: IconProps): ReactN
   const colors = useColors()
   return (
     <View
-      style={[styles.disc, { width: size, height: size, backgroundColor: tone === 'accent' ? colors.accentWash : colors.fill }]}
+      style={[styles.disc, { width: size, height: size, backgroundColor: tone === 'accent' ? colors.accentFill : colors.fill }]}
     >
       <Icon shape={shape} tone={tone} size={size / 2} />
     </View>

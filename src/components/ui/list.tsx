@@ -32,16 +32,18 @@ const styles = StyleSheet.create({
   line: { rowGap: 0 },
 })
 
+export function SectionTitle({ children }: { children: string }): ReactNode {
+  return (
+    <Heading type="smallLabel" tone="soft" style={styles.title}>
+      {children}
+    </Heading>
+  )
+}
+
 export function List({ title, children }: { title?: string, children: ReactNode }): ReactNode {
   return (
     <Column gap="sm">
-      {title
-        ? (
-            <Heading type="smallLabel" tone="soft" style={styles.title}>
-              {title}
-            </Heading>
-          )
-        : null}
+      {title ? <SectionTitle>{title}</SectionTitle> : null}
       <Card style={styles.card}>
         <View style={styles.clip}>
           <View style={styles.rows}>{children}</View>

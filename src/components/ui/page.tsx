@@ -21,6 +21,8 @@ interface PageProps {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  footer: { borderTopWidth: StyleSheet.hairlineWidth },
+  roomy: { paddingVertical: SPACE.xs },
   content: { ...COLUMN, flexGrow: 1, padding: SPACE.lg, gap: SPACE.lg },
   bar: { ...COLUMN, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
 })
@@ -35,9 +37,11 @@ export function PageFrame({ header, footer, inTab, children }: PageProps): React
         {header && <View style={styles.bar}>{header}</View>}
         {children}
         {footer && (
-          <Column gap="sm" style={styles.bar}>
-            {footer}
-          </Column>
+          <View style={[styles.footer, { borderColor: colors.border }, !inTab && styles.roomy]}>
+            <Column gap="sm" style={styles.bar}>
+              {footer}
+            </Column>
+          </View>
         )}
       </KeyboardAvoidingView>
     </View>

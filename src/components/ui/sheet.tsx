@@ -15,7 +15,7 @@ import { IconButton } from './button'
 import { Heading } from './copy'
 import { InSheetContext } from './in-sheet'
 import { Row } from './layout'
-import { SHEET_EXIT } from './sheet-parts'
+import { SHEET_CLIP, SHEET_EXIT } from './sheet-parts'
 
 interface SheetProps {
   title: string
@@ -76,6 +76,7 @@ export function Sheet({ title, isDirty, children }: SheetProps): ReactNode {
         accessibilityRole="none"
         accessibilityLabel={null}
         animationConfigs={OPEN_ANIMATION}
+        containerStyle={SHEET_CLIP}
         topInset={top + SPACE.sm}
         enablePanDownToClose={!isDirty}
         keyboardBlurBehavior="restore"

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { useRef } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { TabScreen } from '@/components/shell/tab-screen'
 import { BudgetRing } from '@/components/today/budget-ring'
@@ -11,22 +12,23 @@ import { RunTagOffer, TagStrip } from '@/components/today/tag-strip'
 import { WeekBanner } from '@/components/today/week-banner'
 import { PageFrame } from '@/components/ui/page'
 import { usePrompt } from '@/hooks/use-prompt'
-import { useColors } from '@/hooks/use-theme'
 import { COLUMN, SPACE } from '@/theme/metrics'
 
 const styles = StyleSheet.create({
-  upper: { flex: 1, borderBottomWidth: StyleSheet.hairlineWidth },
+  upper: { flex: 1 },
   content: { ...COLUMN, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.lg, gap: SPACE.md },
   offer: { position: 'absolute', left: SPACE.lg, right: SPACE.lg, bottom: SPACE.sm, pointerEvents: 'box-none' },
 })
 
 /** Only the upper half scrolls or changes height, so the tap target never moves. */
 export default function Today(): ReactNode {
-  const colors = useColors()
+  const scrollRef = useRef<ScrollView>(null)
   const { height } = useWindowDimensions()
   const prompt = usePrompt()
   const ringSize = Math.round(Math.min(280, Math.max(144, height * 0.26)))
   const padHeight = Math.round(Math.min(220, Math.max(92, height * 0.25 - 50)))
+
+  const showRing = (): void => scrollRef.current?.scrollTo({ y: 0, animated: false })
 
   return (
     <TabScreen>
@@ -35,13 +37,13 @@ export default function Today(): ReactNode {
         footer={(
           <>
             <TagStrip />
-            <PuffPad height={padHeight} />
+            <PuffPad height={padHeight} onLog={showRing} />
             <QuickActions />
           </>
         )}
       >
-        <View style={[styles.upper, { borderColor: colors.border }]}>
-          <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
+        <View style={styles.upper}>
+          <ScrollView ref={scrollRef} showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
             <WeekBanner />
             <BudgetRing size={ringSize} />
             {prompt && <PromptCard prompt={prompt} />}
