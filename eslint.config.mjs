@@ -2,56 +2,21 @@ import antfu from '@antfu/eslint-config'
 import checkFile from 'eslint-plugin-check-file'
 
 // Each layer may import only the layers after it.
-const LAYERS = [
-  'app',
-  'providers',
-  'components',
-  'hooks',
-  'stores',
-  'lib',
-  'domain',
-  'theme',
-  'locales',
-  'config',
-]
+const LAYERS = ['app', 'providers', 'components', 'hooks', 'stores', 'lib', 'domain', 'theme', 'locales', 'config']
 
-const WHOLE_PACKAGES = [
-  'lucide-react-native',
-  '@expo-google-fonts/inter',
-  'date-fns',
-  'date-fns/locale',
-]
-  .map(name => ({ name, allowTypeImports: true, message: 'Import the one part you need: Metro bundles all of an index.' }))
+const WHOLE_PACKAGES = ['lucide-react-native', '@expo-google-fonts/inter', 'date-fns', 'date-fns/locale'].map(name => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import the one part you need: Metro bundles all of an index.',
+}))
 
 function layerRules(layer, position) {
   const above = LAYERS.slice(0, position).map(name => `@/${name}/*`)
-  const patterns = [
-    {
-      group: [...above, '../*'],
-      message: 'Imports run down the layers, through @/ paths.',
-    },
-  ]
+  const patterns = [{ group: [...above, '../*'], message: 'Imports run down the layers, through @/ paths.' }]
   if (layer === 'domain') {
-    patterns.push({
-      group: [
-        'react',
-        'react-*',
-        'expo',
-        'expo-*',
-        'zustand',
-      ],
-      message: 'Rules are pure functions.',
-    })
+    patterns.push({ group: ['react', 'react-*', 'expo', 'expo-*', 'zustand'], message: 'Rules are pure functions.' })
   }
-  return {
-    files: [`src/${layer}/**`],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { paths: WHOLE_PACKAGES, patterns },
-      ],
-    },
-  }
+  return { files: [`src/${layer}/**`], rules: { 'no-restricted-imports': ['error', { paths: WHOLE_PACKAGES, patterns }] } }
 }
 
 const MISSING_ON_HERMES = [
@@ -74,23 +39,13 @@ export default antfu(
     markdown: false,
     test: false,
     e18e: false,
-    ignores: [
-      '.expo',
-      'dist',
-      'android',
-      'ios',
-      'tests/fixtures',
-      'tsconfig.json',
-    ],
+    ignores: ['.expo', 'dist', 'android', 'ios', 'tests/fixtures', 'tsconfig.json'],
   },
   {
     rules: {
       'antfu/reasonable-newline': 'off',
       'complexity': ['error', 12],
-      'max-lines': [
-        'error',
-        { max: 300, skipBlankLines: true, skipComments: true },
-      ],
+      'max-lines': ['error', { max: 300, skipBlankLines: true, skipComments: true }],
       'max-params': ['error', 4],
       'node/prefer-global/process': 'off',
     },
@@ -98,10 +53,7 @@ export default antfu(
   {
     files: ['src/**/*.{ts,tsx}'],
     rules: {
-      'max-lines-per-function': [
-        'error',
-        { max: 80, skipBlankLines: true, skipComments: true },
-      ],
+      'max-lines-per-function': ['error', { max: 80, skipBlankLines: true, skipComments: true }],
       'ts/no-explicit-any': 'error',
       'ts/explicit-module-boundary-types': 'error',
       'no-restricted-properties': ['error', ...MISSING_ON_HERMES],
@@ -119,39 +71,19 @@ export default antfu(
     ignores: ['src/app/**'],
     plugins: { 'check-file': checkFile },
     rules: {
-      'check-file/filename-naming-convention': [
-        'error',
-        { '**/*': 'KEBAB_CASE' },
-        { ignoreMiddleExtensions: true },
-      ],
-      'check-file/folder-naming-convention': [
-        'error',
-        { 'src/**/': 'KEBAB_CASE' },
-      ],
+      'check-file/filename-naming-convention': ['error', { '**/*': 'KEBAB_CASE' }, { ignoreMiddleExtensions: true }],
+      'check-file/folder-naming-convention': ['error', { 'src/**/': 'KEBAB_CASE' }],
     },
   },
-  {
-    files: ['src/app/**'],
-    rules: { 'react-refresh/only-export-components': 'off' },
-  },
+  { files: ['src/app/**'], rules: { 'react-refresh/only-export-components': 'off' } },
   ...LAYERS.map(layerRules),
   {
     files: ['tests/**'],
     languageOptions: {
-      globals: Object.fromEntries([
-        'jest',
-        'describe',
-        'it',
-        'expect',
-        'beforeAll',
-        'beforeEach',
-        'afterAll',
-        'afterEach',
-      ].map(name => [name, 'readonly'])),
+      globals: Object.fromEntries(
+        ['jest', 'describe', 'it', 'expect', 'beforeAll', 'beforeEach', 'afterAll', 'afterEach'].map(name => [name, 'readonly']),
+      ),
     },
   },
-  {
-    files: ['scripts/**', 'bench/**'],
-    rules: { 'no-console': 'off', 'antfu/no-top-level-await': 'off' },
-  },
+  { files: ['scripts/**', 'bench/**'], rules: { 'no-console': 'off', 'antfu/no-top-level-await': 'off' } },
 )

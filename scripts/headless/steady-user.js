@@ -1,0 +1,47 @@
+import { addDays, dayOf, MINUTE_MS } from '@/domain/day'
+import { addTap, EMPTY_LOG } from '@/domain/day-log'
+import { momentHere, now, offsetAt } from '@/lib/clock'
+import { apply, ledgerAt } from '@/stores/ledger-store'
+import { finishOnboarding, launch, returnToForeground } from '@/stores/lifecycle'
+import { phone } from './phone'
+
+const WAKING_MINUTE = 7 * 60
+const WAKING_MS = 15 * 60 * MINUTE_MS
+
+export function wakeOn(day) {
+  phone.setTime(momentHere({ day, minute: WAKING_MINUTE }).at)
+  returnToForeground()
+}
+
+/** Sets up an empty phone `days` before the date that `today` falls on, and gives the set-up day. */
+export function setUp(today, days, answers) {
+  phone.load(new Map())
+  phone.setTime(today)
+  launch()
+  const startDay = addDays(dayOf(now()), -days)
+  wakeOn(startDay)
+  finishOnboarding({ deviceType: 'pod', currency: 'USD', reminderTime: null, disclaimerAcceptedAt: Date.now(), ...answers })
+  return startDay
+}
+
+/** Spreads single taps over the waking hours from now. They are saved together, which is quicker and stores the same. */
+export function tapThroughDay(taps) {
+  const moment = now()
+  const ledger = ledgerAt(moment)
+  const entries = Array.from({ length: taps }, (_, position) => {
+    const at = moment.at + Math.floor((position * WAKING_MS) / taps)
+    return addTap(EMPTY_LOG, { at, offset: offsetAt(at) }, null).entries[0]
+  })
+  apply(ledger, { logs: [[ledger.today, { ...ledger.todayLog, entries }]] })
+}
+
+/** A user with baseline `perDay`, and `days` finished days of that many taps before `today`. */
+export function liveSteadily({ days, perDay, today }) {
+  const terms = { baseline: perDay, goal: 0, pacePct: 10, holdEvery: 4 }
+  const startDay = setUp(today, days, { terms, cost: { unitPrice: '10', puffsPerUnit: 600 } })
+  for (let elapsed = 0; elapsed < days; elapsed++) {
+    wakeOn(addDays(startDay, elapsed))
+    tapThroughDay(perDay)
+  }
+  return addDays(startDay, days)
+}
