@@ -85,5 +85,9 @@ export default antfu(
       ),
     },
   },
-  { files: ['scripts/**', 'bench/**'], rules: { 'no-console': 'off', 'antfu/no-top-level-await': 'off' } },
+  {
+    files: ['scripts/**', 'bench/**'],
+    languageOptions: { globals: { Bun: 'readonly' } },
+    rules: { 'no-console': 'off', 'antfu/no-top-level-await': 'off' },
+  },
 )
