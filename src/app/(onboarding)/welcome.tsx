@@ -4,6 +4,7 @@ import { QuestionStep } from '@/components/onboarding/question-step'
 import { WelcomeStep } from '@/components/onboarding/welcome-step'
 import { Button } from '@/components/ui/button'
 import { Intro } from '@/components/ui/intro'
+import { Row } from '@/components/ui/layout'
 import { Page } from '@/components/ui/page'
 import { StepHeader } from '@/components/ui/step-header'
 import { ONBOARDING_STEPS, useOnboarding } from '@/hooks/use-onboarding'
@@ -24,17 +25,18 @@ export default function Welcome(): ReactNode {
   }
 
   const footer = (
-    <>
+    <Row wrap>
       {(step === 'cost' || step === 'reminder') && (
-        <Button testID="step-skip" look="quiet" compact label={t('common.skip')} onPress={skip} />
+        <Button testID="step-skip" look="secondary" label={t('common.skip')} onPress={skip} />
       )}
       <Button
         testID="step-next"
         label={t(step === 'reminder' ? 'onboarding.remindMe' : 'common.next')}
         disabled={!canGoOn}
         onPress={next}
+        style={{ flexGrow: 1 }}
       />
-    </>
+    </Row>
   )
   return (
     <Page key={step} header={header} footer={footer}>

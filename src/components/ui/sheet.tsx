@@ -69,7 +69,7 @@ export function Sheet({ title, isDirty, children }: SheetProps): ReactNode {
       aria-label={title}
       exiting={SHEET_EXIT}
       onAccessibilityEscape={closeSheet}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, SHEET_CLIP]}
     >
       <BottomSheet
         accessible={false}

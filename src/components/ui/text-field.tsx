@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import type { TextInputProps } from 'react-native'
 import type { Problem } from '@/domain/checked'
-import { use } from 'react'
+import { use, useState } from 'react'
 import { StyleSheet, TextInput } from 'react-native'
 import { useLanguage } from '@/hooks/use-language'
 import { useColors } from '@/hooks/use-theme'
@@ -39,6 +39,8 @@ export function TextField({ label, problem, hint, large, inputMode = 'numeric', 
   const language = useLanguage()
   const Input = use(InSheetContext) ? SheetTextInput : TextInput
   const { size, line, weight, maxScale } = TYPE[large ? 'display' : 'label']
+  // A suggested figure is there to be typed over.
+  const [isPrefilled] = useState(Boolean(props.value))
   const shown = problem?.code === 'empty' ? undefined : problem
   const look = { color: colors.text, backgroundColor: colors.card, borderColor: shown ? colors.danger : colors.mark }
 
@@ -53,7 +55,7 @@ export function TextField({ label, problem, hint, large, inputMode = 'numeric', 
         inputMode={inputMode}
         returnKeyType="done"
         autoCorrect={false}
-        selectTextOnFocus={inputMode === 'numeric'}
+        selectTextOnFocus={isPrefilled && inputMode === 'numeric'}
         maxFontSizeMultiplier={maxScale}
         style={[styles.input, { fontSize: textSize(size, line, maxScale).fontSize }, fontFor(weight, language), look]}
         {...props}
