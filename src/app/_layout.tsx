@@ -10,12 +10,17 @@ import { Notices } from '@/components/shell/notices'
 import { AppearanceProvider } from '@/providers/appearance-provider'
 import { useLaunch } from '@/providers/use-launch'
 import { useLedgerStore } from '@/stores/ledger-store'
+import { closeSheet } from '@/stores/sheet-store'
 
 void preventAutoHideAsync()
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation()
-  useEffect(() => hide(), [])
+  useEffect(() => {
+    hide()
+    // It may be the sheet that could not be drawn.
+    closeSheet()
+  }, [])
   return (
     <AppearanceProvider>
       <DeadEnd title={t('trouble.crashTitle')} body={t('trouble.crashBody')} action={{ label: t('trouble.retry'), run: retry }} />

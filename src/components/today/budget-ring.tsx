@@ -19,8 +19,8 @@ export function BudgetRing({ size }: { size: number }): ReactNode {
   const isRoomy = size >= ROOMY_SIZE
 
   return (
-    // A budget of 0 has no first lap to fill, so any puff shows as the neutral second one.
-    <Ring size={size} share={budget > 0 ? total / budget : Math.min(2, total * 2)}>
+    // A budget of 0 is met from the start, and any puff shows as the neutral second lap.
+    <Ring size={size} share={budget > 0 ? total / budget : 1 + Math.min(1, total)}>
       <Column
         accessible
         role="img"

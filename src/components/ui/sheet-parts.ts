@@ -4,4 +4,4 @@ import { FadeOut } from 'react-native-reanimated'
 /** Tells the sheet to rise above the keyboard. */
 export const SheetTextInput = BottomSheetTextInput
 export const SHEET_EXIT = FadeOut.duration(160)
-export const SHEET_CLIP = undefined
+export const SHEET_FRAME = { detached: false, style: undefined }

@@ -4,5 +4,5 @@ import { TextInput } from 'react-native'
 export const SheetTextInput = TextInput
 /** In a browser an exit animation leaves a copy of the form in the page while it runs. */
 export const SHEET_EXIT = undefined
-/** With plain `hidden`, a browser scrolls the frame towards a field that takes focus while the sheet rises. */
-export const SHEET_CLIP = { overflow: 'clip' }
+/** A browser scrolls the sheet's own frame towards a field that takes focus while it rises. A clipped frame cannot scroll. */
+export const SHEET_FRAME = { detached: true, style: { overflow: 'clip' } }

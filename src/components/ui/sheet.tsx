@@ -15,7 +15,7 @@ import { IconButton } from './button'
 import { Heading } from './copy'
 import { InSheetContext } from './in-sheet'
 import { Row } from './layout'
-import { SHEET_CLIP, SHEET_EXIT } from './sheet-parts'
+import { SHEET_EXIT, SHEET_FRAME } from './sheet-parts'
 
 interface SheetProps {
   title: string
@@ -69,14 +69,14 @@ export function Sheet({ title, isDirty, children }: SheetProps): ReactNode {
       aria-label={title}
       exiting={SHEET_EXIT}
       onAccessibilityEscape={closeSheet}
-      style={[StyleSheet.absoluteFill, SHEET_CLIP]}
+      style={[StyleSheet.absoluteFill, SHEET_FRAME.style]}
     >
       <BottomSheet
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
         animationConfigs={OPEN_ANIMATION}
-        containerStyle={SHEET_CLIP}
+        detached={SHEET_FRAME.detached}
         topInset={top + SPACE.sm}
         enablePanDownToClose={!isDirty}
         keyboardBlurBehavior="restore"
