@@ -1,18 +1,16 @@
 import type { Language } from '@/locales/languages'
 import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
-import en from '@/locales/en.json'
+import { resources } from '@/locales/resources'
 import { formatterFor } from './format'
 // Hermes has no plural rules, and without them i18next gets Polish wrong in silence.
 import 'intl-pluralrules'
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en }
+    resources: typeof resources.en
   }
 }
-
-const resources: Partial<Record<Language, { translation: typeof en }>> = { en: { translation: en } }
 
 export const i18n = createInstance()
 

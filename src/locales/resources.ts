@@ -1,0 +1,29 @@
+import type { Language } from './languages'
+import de from './de.json'
+import en from './en.json'
+import fr from './fr.json'
+import ko from './ko.json'
+import pl from './pl.json'
+
+interface PluralCategories {
+  en: 'one' | 'other'
+  pl: 'one' | 'few' | 'many' | 'other'
+  de: 'one' | 'other'
+  fr: 'one' | 'many' | 'other'
+  ko: 'other'
+}
+
+type KeyWith<Key, Category extends string> = Key extends `${infer Stem}_${PluralCategories['en']}` ? `${Stem}_${Category}` : Key
+
+/** The English keys, with each plural in the categories of another language. */
+type Translated<English, Category extends string> = {
+  [Key in keyof English as KeyWith<Key, Category>]: English[Key] extends string ? string : Translated<English[Key], Category>
+}
+
+export const resources = {
+  en: { translation: en },
+  pl: { translation: pl },
+  de: { translation: de },
+  fr: { translation: fr },
+  ko: { translation: ko },
+} satisfies { [Code in Language]: { translation: Translated<typeof en, PluralCategories[Code]> } }
