@@ -6,6 +6,11 @@ import { BASELINE, PHONE_DIGITS } from './limits'
 
 // Direction marks and zero-width spaces come along when a number is pasted from a contacts app.
 const INVISIBLE = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g
+// Joiners, variation selectors and Hangul fillers belong inside some names, but alone they draw nothing.
+// eslint-disable-next-line no-misleading-character-class -- each is meant singly
+const DRAWS_NOTHING = /^[ \u00AD\u115F\u1160\u2800\u3164\uFFA0\u200C\u200D\uFE00-\uFE0F]*$/
+// eslint-disable-next-line no-control-regex -- pasted text can hold them
+const CONTROLS = /[\u0000-\u001F\u007F-\u009F]/g
 const DASHES = /[\u2010-\u2015\u2212]/g
 const GROUPED_DIGITS = /^[1-9]\d{0,2}([ .,'’])\d{3}(?:\1\d{3})*$/
 const FRACTION = /([.,])(\d{0,2})$/
@@ -28,7 +33,7 @@ function ungroup(text: string): string | null {
 function refuseNumber(text: string, withSeparators: 'notWhole' | 'notDecimal'): Checked<never> {
   if (text === '')
     return refuse('empty')
-  if (/^- ?\d/.test(text))
+  if (/^- ?[.,]?\d/.test(text))
     return refuse('negative')
   return refuse(/^[\d .,]+$/.test(text) ? withSeparators : 'notDigits')
 }
@@ -69,7 +74,7 @@ export function parsePhone(typed: string): Checked<string> {
   if (text === '')
     return refuse('empty')
   // In "+49 (0)30 …" the zero is for callers inside the country and must not be dialled.
-  const value = text.replace(/^(\(?\+[\d )-]+)\(0\)/, '$1').replace(/[ ./()[\]-]/g, '')
+  const value = text.replace(/^(\(?\+[\d .)-]+)\( ?0 ?\)/, '$1').replace(/[ ./()[\]-]/g, '')
   if (!/^\+?\d*$/.test(value))
     return refuse('phoneCharacters')
   const digitCount = value.replace('+', '').length
@@ -77,8 +82,8 @@ export function parsePhone(typed: string): Checked<string> {
 }
 
 export function parseName(typed: string, max: number): Checked<string> {
-  const value = tidy(typed).normalize('NFC')
-  if (value === '')
+  const value = tidy(typed.replace(CONTROLS, ' ')).normalize('NFC')
+  if (DRAWS_NOTHING.test(value))
     return refuse('empty')
   return [...value].length > max ? refuse('tooLong', { max }) : { value }
 }
