@@ -107,6 +107,12 @@ export function earliestLoggableDay(from: Day): Day {
   return addDays(from, -BACKDATE_DAYS)
 }
 
+/** A count outside the range would make its whole day unreadable. */
+export function checkEntryCount(count: number): Checked<number> {
+  const isValid = Number.isInteger(count) && count >= ENTRY_COUNT.min && count <= ENTRY_COUNT.max
+  return isValid ? { value: count } : refuse('outOfRange', ENTRY_COUNT)
+}
+
 export function checkEntryTime(moment: Moment, now: Moment, earliest: Day): Checked<Moment> {
   if (moment.at > now.at)
     return refuse('future')

@@ -67,8 +67,8 @@ const FINDERS: Record<PromptKind, Finder> = {
       : null,
   newBaseline: ({ week, profile: { terms } }) =>
     terms.baseline === week.terms.baseline ? null : { occasion: `${week.index}/${terms.baseline}`, figure: terms.baseline },
-  yesterday: ({ summary: { yesterday }, today }) =>
-    yesterday?.state === 'unknown' || yesterday?.state === 'opened' ? { occasion: today } : null,
+  yesterday: ({ summary: { day, yesterday }, today }) =>
+    day === today && (yesterday?.state === 'unknown' || yesterday?.state === 'opened') ? { occasion: today } : null,
   setUpDay: ({ today, profile, todayLog }) =>
     today === profile.startDay && !todayLog.mark && todayLog.entries.every(entry => entry.kind !== 'total')
       ? { occasion: today }

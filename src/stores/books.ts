@@ -10,7 +10,7 @@ import { statOf } from '@/domain/day-stat'
 import { savedThrough } from '@/domain/money'
 import { lastPuffAt, usualHours } from '@/domain/pacing'
 import { addWeek, emptyTally, finishDay } from '@/domain/tally'
-import { daysOf, firstWeek, weekAfter, weekIndexOn } from '@/domain/week'
+import { daysOf, firstWeek, weekAfter, weekIndexOn, withLevel } from '@/domain/week'
 import { KEYS } from '@/lib/storage/keys'
 import { read, write } from '@/lib/storage/records'
 
@@ -25,16 +25,27 @@ export function logOn(day: Day): DayLog {
   return read(KEYS.log(day)) ?? EMPTY_LOG
 }
 
-export function planWeek(books: Books, index: number): Week {
-  const { startDay, terms } = books.profile
+export function planWeek(books: Books, index: number, terms = books.profile.terms): Week {
+  const { startDay } = books.profile
   const week
     = index === 1 ? firstWeek(startDay, terms) : weekAfter(weekAt(books, index - 1), totalsAt(books, index - 1).days, terms)
   write(KEYS.week(index), week)
   return week
 }
 
+/** The week after a damaged one remembers its budget, and has nearer terms than today's. */
+function rebuildWeek(books: Books, index: number): Week {
+  const next = index < weekIndexOn(books.openDay, books.profile.startDay) ? read(KEYS.week(index + 1)) : undefined
+  const planned = planWeek(books, index, next?.terms)
+  if (!next?.step)
+    return planned
+  const week = withLevel(planned, next.step.previousBudget, planned.startDay)
+  write(KEYS.week(index), week)
+  return week
+}
+
 export function weekAt(books: Books, index: number): Week {
-  return read(KEYS.week(index)) ?? planWeek(books, index)
+  return read(KEYS.week(index)) ?? rebuildWeek(books, index)
 }
 
 /** Reads the log only for stale days; the others keep their cached figures. */

@@ -1,9 +1,9 @@
 import type { Changes } from './ledger-store'
 import type { Problem } from '@/domain/checked'
 import type { Day, Moment, WallTime } from '@/domain/day'
-import type { DayLog, Entry } from '@/domain/day-log'
+import type { DayLog, DayMark, Entry } from '@/domain/day-log'
 import { dayOf, momentAt, wallStamp, wallTimeOf } from '@/domain/day'
-import { addEntry, checkEntryTime, earliestLoggableDay, putEntry, removeEntries } from '@/domain/day-log'
+import { addEntry, checkEntryCount, checkEntryTime, earliestLoggableDay, putEntry, removeEntries } from '@/domain/day-log'
 import { momentHere, now, offsetAt } from '@/lib/clock'
 import { logOn } from './books'
 import { apply, ledgerAt } from './ledger-store'
@@ -36,6 +36,9 @@ export function earliestDayFor(entry: Entry, today: Day): Day {
 }
 
 export function editEntry(entry: Entry, { count, time, triggerId }: EntryEdit): Problem | undefined {
+  const { problem: countProblem } = checkEntryCount(count)
+  if (countProblem)
+    return countProblem
   const moment = now()
   let edited: Entry = { ...entry, count, triggerId, updatedAt: moment.at }
   if (wallStamp(time) !== wallStamp(wallTimeOf(entry))) {
@@ -61,6 +64,9 @@ export function deleteEntry(entry: Entry): void {
   saveLogs([[dayOf(entry), removeEntries(logOn(dayOf(entry)), [entry.id])]])
 }
 
-export function restoreEntries(day: Day, entries: readonly Entry[]): void {
-  saveLogs([[day, entries.reduce(insert, logOn(day))]])
+/** Entries that are already back are skipped, so a second press doubles nothing. */
+export function restoreEntries(day: Day, entries: readonly Entry[], mark: DayMark | null = logOn(day).mark): void {
+  const log = { ...logOn(day), mark }
+  const missing = entries.filter(entry => !log.entries.some(({ id, at }) => id === entry.id && at === entry.at))
+  saveLogs([[day, missing.reduce(insert, log)]])
 }

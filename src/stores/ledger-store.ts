@@ -6,13 +6,14 @@ import type { Week } from '@/domain/week'
 import { create } from 'zustand'
 import { dayOf } from '@/domain/day'
 import { measuresOfLog } from '@/domain/milestones'
+import { isRealDay } from '@/domain/plan-clock'
 import { weekIndexOn } from '@/domain/week'
 import { KEYS, storedDays } from '@/lib/storage/keys'
-import { write } from '@/lib/storage/records'
+import { read, write } from '@/lib/storage/records'
 import { commit } from '@/lib/storage/writer'
 import { logOn, retotal, totalsAt, weekAt } from './books'
 import { award, measuresOfSummary } from './milestone-store'
-import { rollOver } from './rollover'
+import { recordOpen, rollOver, startPlan } from './rollover'
 
 interface LedgerState {
   phase: 'starting' | 'onboarding' | 'tracking' | 'newerFormat'
@@ -30,15 +31,18 @@ export const useLedgerStore = create<LedgerState>(() => ({ phase: 'starting', le
 
 export function publish(profile: Profile, summary: Summary, today: Day): Ledger {
   const books = { profile, openDay: summary.day }
+  const week = weekAt(books, weekIndexOn(summary.day, profile.startDay))
+  // A screen may still hold this ledger after Delete all data. Rebuilding its weeks would bring the plan back.
+  const isDeleted = (): boolean => !read(KEYS.profile)
   const ledger: Ledger = {
     today,
     todayLog: logOn(today),
     profile,
-    week: weekAt(books, weekIndexOn(summary.day, profile.startDay)),
+    week,
     summary,
     logOn,
-    weekAt: index => weekAt(books, index),
-    totalsAt: index => totalsAt(books, index),
+    weekAt: index => (isDeleted() ? week : weekAt(books, index)),
+    totalsAt: index => (isDeleted() ? { days: [], tally: summary.tally } : totalsAt(books, index)),
     storedDays,
   }
   commit()
@@ -46,10 +50,14 @@ export function publish(profile: Profile, summary: Summary, today: Day): Ledger 
   return ledger
 }
 
-export function openLedger(profile: Profile, now: Moment): Ledger {
-  const summary = rollOver(profile, now)
-  award(measuresOfSummary(summary), dayOf(now))
-  return publish(profile, summary, dayOf(now))
+export function openLedger(stored: Profile, now: Moment, { isAppOpen = false } = {}): Ledger {
+  const today = dayOf(now)
+  const isClockSetAtLast = !isRealDay(stored.startDay) && isRealDay(today)
+  const { profile, summary } = rollOver(isClockSetAtLast ? startPlan(stored, now) : stored, now)
+  if (isAppOpen)
+    recordOpen(profile, today)
+  award(measuresOfSummary(summary), today)
+  return publish(profile, summary, today)
 }
 
 /** The ledger for an action, rolled over first if the date has changed. */
@@ -72,7 +80,9 @@ export function apply(ledger: Ledger, { logs = [], profile, week }: Changes): vo
     write(KEYS.week(week.index), week)
 
   const books = { profile: profile ?? ledger.profile, openDay: ledger.summary.day }
-  const finishedDays = logs.map(([day]) => day).filter(day => day < books.openDay)
+  // Of the days before the plan, only yesterday shows in the summary.
+  const firstTotalled = Math.min(books.profile.startDay, books.openDay - 1)
+  const finishedDays = logs.map(([day]) => day).filter(day => day >= firstTotalled && day < books.openDay)
   let { summary } = ledger
   if (profile || week || finishedDays.length > 0) {
     summary = retotal(books, finishedDays)

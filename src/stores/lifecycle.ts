@@ -1,32 +1,19 @@
 import type { Terms } from '@/domain/budget'
-import type { Moment } from '@/domain/day'
 import type { Answers, Profile } from '@/domain/profile'
-import { dayFromIso, dayOf } from '@/domain/day'
-import { startClock } from '@/domain/plan-clock'
+import { dayOf } from '@/domain/day'
+import { isRealDay } from '@/domain/plan-clock'
 import { createProfile } from '@/domain/profile'
-import { firstWeek, weekStartOf } from '@/domain/week'
+import { weekStartOf } from '@/domain/week'
 import { now, refreshZone } from '@/lib/clock'
 import { phoneCurrency } from '@/lib/region'
 import { KEYS, storedWeeks } from '@/lib/storage/keys'
-import { forgetCachedRecords, openRecords, read, write } from '@/lib/storage/records'
+import { openRecords, read, reloadRecords, write } from '@/lib/storage/records'
 import { commit } from '@/lib/storage/writer'
-import { logOn, retotal } from './books'
 import { ledgerAt, openLedger, publish, useLedgerStore } from './ledger-store'
 import { resetLogSession } from './log-session'
 import { clearFreshMilestones } from './milestone-store'
+import { startPlan } from './rollover'
 import { loadSaved } from './saved-store'
-
-/** A set-up date before this came from a clock that was never set. */
-const EARLIEST_REAL_DAY = dayFromIso('2020-01-01')
-
-function beginPlan(answers: Answers, moment: Moment): void {
-  const profile = createProfile(answers, dayOf(moment))
-  write(KEYS.profile, profile)
-  write(KEYS.week(1), firstWeek(profile.startDay, profile.terms))
-  write(KEYS.planClock, startClock(moment.at))
-  retotal({ profile, openDay: profile.startDay }, [])
-  openLedger(profile, moment)
-}
 
 /** Every week holds its terms and its date, which is enough to carry on if the profile is damaged. */
 function profileFromWeeks(): Profile | undefined {
@@ -52,16 +39,8 @@ function answersWith(terms: Terms): Answers {
   }
 }
 
-function recordOpen(profile: Profile): void {
-  const moment = now()
-  const today = dayOf(moment)
-  if (profile.startDay < EARLIEST_REAL_DAY && today >= EARLIEST_REAL_DAY)
-    return beginPlan(profile, moment)
-  // The set-up day began before the plan did, so an open says nothing about it.
-  if (today > profile.startDay && !logOn(today).opened) {
-    write(KEYS.log(today), { ...logOn(today), opened: true })
-  }
-  openLedger(profile, moment)
+function openApp(profile: Profile): void {
+  openLedger(profile, now(), { isAppOpen: true })
 }
 
 export function launch(): void {
@@ -73,7 +52,7 @@ export function launch(): void {
   loadSaved()
   const profile = read(KEYS.profile) ?? profileFromWeeks()
   if (profile)
-    return recordOpen(profile)
+    return openApp(profile)
   commit()
   useLedgerStore.setState({ phase: 'onboarding', ledger: null })
 }
@@ -82,7 +61,7 @@ export function returnToForeground(): void {
   refreshZone()
   const { ledger } = useLedgerStore.getState()
   if (ledger)
-    recordOpen(ledger.profile)
+    openApp(ledger.profile)
 }
 
 /** Rolls the day over if it has ended with the app open. That is not an app open. */
@@ -94,21 +73,24 @@ export function followClock(): void {
 
 /** Shows what another browser tab saved, so that the next tap here does not write over it. */
 export function followOutsideChange(): void {
-  forgetCachedRecords()
+  reloadRecords()
   resetLogSession()
   const [profile, summary] = [read(KEYS.profile), read(KEYS.summary)]
   if (!profile || !summary)
-    return useLedgerStore.setState({ phase: 'onboarding', ledger: null })
+    return launch()
   loadSaved()
   publish(profile, summary, summary.day)
 }
 
 export function finishOnboarding(answers: Answers): void {
-  beginPlan(answers, now())
+  const moment = now()
+  openLedger(startPlan(answers, moment), moment)
 }
 
 /** For a plan that was set up while the clock was ahead. Entries stay where they are. */
 export function restartPlanToday(): void {
   const moment = now()
-  beginPlan(ledgerAt(moment).profile, moment)
+  // A date such as 1970 cannot be the right one, and starting from it would throw the real plan away.
+  if (isRealDay(dayOf(moment)))
+    openLedger(startPlan(ledgerAt(moment).profile, moment), moment)
 }

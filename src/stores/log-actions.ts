@@ -6,6 +6,7 @@ import { dayOf } from '@/domain/day'
 import {
   addEntry,
   addTap,
+  checkEntryCount,
   checkEntryTime,
   earliestLoggableDay,
   newestEntry,
@@ -34,6 +35,8 @@ export interface Undone {
   total: number
   /** Whole entries that were removed, so that they can be put back. */
   entries: Entry[]
+  /** The day's mark before the undo, to be put back with them. */
+  mark: DayMark | null
 }
 
 function saveAddition(ledger: Ledger, day: Day, log: DayLog, tappedAt: number | null): void {
@@ -60,6 +63,9 @@ export function logPuff(): number {
 }
 
 export function logSeveral({ count, time, triggerId }: BulkLog): Problem | undefined {
+  const { problem: countProblem } = checkEntryCount(count)
+  if (countProblem)
+    return countProblem
   const moment = now()
   const ledger = ledgerAt(moment)
   const { value: when, problem } = checkEntryTime(time ? momentHere(time) : moment, moment, earliestLoggableDay(ledger.today))
@@ -105,5 +111,6 @@ export function undoLast(): Undone | null {
   useLogSession.setState({ additions: additions.slice(0, -1), previousTap: null, tagTarget: null })
   const kept = new Set(after.entries.map(entry => entry.id))
   const total = puffsIn(after.entries)
-  return { day, puffs: puffsIn(before.entries) - total, total, entries: before.entries.filter(entry => !kept.has(entry.id)) }
+  const entries = before.entries.filter(entry => !kept.has(entry.id))
+  return { day, puffs: puffsIn(before.entries) - total, total, entries, mark: before.mark }
 }

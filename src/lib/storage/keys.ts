@@ -15,7 +15,7 @@ import type { Language } from '@/locales/languages'
 import type { ThemeChoice } from '@/theme/choices'
 import { dayFromIso, isoDate } from '@/domain/day'
 import { decodeLog, encodeLog } from './log-format'
-import { recordKey } from './records'
+import { recordKey, SUMMARY_KEY } from './records'
 import * as schemas from './schemas'
 import { keysUnder } from './writer'
 
@@ -32,7 +32,7 @@ export const KEYS = {
   preferences: recordKey<Preferences>('preferences', schemas.preferences),
   profile: recordKey<Profile>('profile', schemas.profile),
   planClock: recordKey<PlanClock>('plan-clock', schemas.planClock),
-  summary: recordKey<Summary>('summary', schemas.summary),
+  summary: recordKey<Summary>(SUMMARY_KEY, schemas.summary),
   triggers: recordKey<Trigger[]>('triggers', schemas.triggers),
   earned: recordKey<Earned>('milestones', schemas.earned),
   answered: recordKey<Answered>('prompts', schemas.answered),

@@ -77,6 +77,7 @@ export const planClock = z.object({
   seenAt: instant,
   openedFrom: instant,
   setbacks: z.array(z.object({ from: instant, to: instant, week: ordinal, displaced: z.array(week) })),
+  doubtedDay: z.nullable(day),
 })
 
 export const weekTotals = z.object({ days: z.array(z.extend(dayStat, { hours })).check(z.maxLength(DAYS_IN_WEEK)), tally })

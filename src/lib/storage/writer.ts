@@ -25,8 +25,16 @@ export function stage(key: string, text: string | null): void {
 
 /** Takes up the changes of a commit that was cut short. */
 export function resumeJournal(changes: Change[]): void {
+  // The commit replaces a damaged journal. Removing it midway would leave the rest unprotected.
+  staged.delete(JOURNAL_KEY)
   changes.forEach(change => stage(...change))
   isJournalOnDisk = true
+}
+
+/** MMKV does not throw when a removal fails. A journal left behind would be replayed over later taps. */
+function remove(key: string): void {
+  if (!disk.remove(key) && disk.getString(key) !== undefined)
+    throw new Error(`Could not remove ${key}`)
 }
 
 function writeStaged(): void {
@@ -37,11 +45,11 @@ function writeStaged(): void {
   }
   for (const [key, text] of staged) {
     if (text === null)
-      disk.remove(key)
+      remove(key)
     else disk.set(key, text)
   }
   if (isJournalOnDisk)
-    disk.remove(JOURNAL_KEY)
+    remove(JOURNAL_KEY)
 }
 
 export function discardStaged(): void {
