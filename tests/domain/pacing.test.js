@@ -1,0 +1,19 @@
+import { lastPuffAt, minutesSince, usualBy, usualHours } from '@/domain/pacing'
+import { finishDay } from '@/domain/tally'
+
+const entry = (hour, count, kind = 'tap') => ({ at: hour * 3_600_000, offset: 0, count, kind })
+const day = (entries, isSetUpDay = false) => finishDay({ entries, mark: null, opened: true }, isSetUpDay)
+const timed = [10, 20, 30].map(count => day([entry(8, count), entry(20, 5)]))
+
+it('gives the usual count by a time of day', () => {
+  expect([0, 480, 510, 540, 1439].map(minute => usualBy(minute, usualHours(timed)))).toEqual([0, 0, 10, 20, 25])
+})
+
+it('needs three days that were logged as they happened', () => {
+  expect(usualHours([...timed.slice(1), day([]), day([entry(8, 9)], true), day([entry(12, 200, 'total')])])).toBeNull()
+})
+
+it('times the last puff, which a day total is not', () => {
+  expect(lastPuffAt([entry(1, 1), entry(12, 200, 'total')])).toBe(3_600_000)
+  expect([59_999, 60_000, -5].map(now => minutesSince(0, now))).toEqual([0, 1, 0])
+})
