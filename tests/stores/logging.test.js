@@ -1,0 +1,224 @@
+import {
+  app,
+  bulk,
+  earned,
+  entriesOn,
+  ledger,
+  live,
+  openOn,
+  phone,
+  progress,
+  repeat,
+  restart,
+  setUp,
+  START,
+  tap,
+  totalOn,
+  wait,
+  wall,
+} from '../support/phone'
+
+const counts = day => entriesOn(day).map(({ count }) => count)
+const tags = day => entriesOn(day).map(({ triggerId }) => triggerId)
+const markOn = day => ledger().logOn(START + day).mark
+
+beforeEach(() => setUp())
+
+describe('taps', () => {
+  it('keeps slow taps apart, and has saved each when it returns', () => {
+    tap(2)
+    wait(300)
+    expect(app.logPuff()).toBe(3)
+    restart()
+    expect(counts(0)).toEqual([1, 1, 1])
+  })
+
+  it('merges a burst, timed from the previous tap, and starts a new entry at 200', () => {
+    tap(450, 299)
+    restart()
+    expect(counts(0)).toEqual([200, 200, 50])
+  })
+
+  it('never merges into a bulk log', () => {
+    tap()
+    app.logSeveral({ count: 15, time: null, triggerId: null })
+    tap(1, 10)
+    expect(counts(0)).toEqual([1, 15, 1])
+  })
+})
+
+describe('bulk logs and day totals', () => {
+  beforeEach(() => openOn(10, '12:00'))
+
+  it('saves one tagged entry at its time', () => {
+    bulk(15, wall(10, '09:00'), 'coffee')
+    expect(entriesOn(10)).toMatchObject([{ at: Date.parse('2027-01-14T09:00Z'), count: 15, triggerId: 'coffee' }])
+  })
+
+  it('reaches the start of the day seven dates ago, and no further', () => {
+    expect(bulk(5, wall(3, '00:00'))).toBeUndefined()
+    expect(bulk(5, wall(2, '23:59'))).toEqual({ code: 'tooOld', max: 7 })
+    expect(bulk(5, wall(10, '12:01'))).toEqual({ code: 'future' })
+    expect([2, 3, 10].map(totalOn)).toEqual([0, 5, 0])
+  })
+
+  it.each([0, 201, 1.5, Number.NaN])('refuses a count of %d, and the day stays readable', (count) => {
+    tap()
+    const refusal = { code: 'outOfRange', min: 1, max: 200 }
+    expect(bulk(count)).toEqual(refusal)
+    expect(app.editEntry(entriesOn(10)[0], { count, time: wall(10, '12:00'), triggerId: null })).toEqual(refusal)
+    restart()
+    expect(counts(10)).toEqual([1])
+  })
+
+  it('tops a day up in entries of at most 200', () => {
+    bulk(50, wall(9, '08:00'))
+    app.setDayTotal(START + 9, 600)
+    expect(counts(9)).toEqual([50, 200, 200, 150])
+  })
+
+  it('names why a total is refused', () => {
+    bulk(50)
+    expect(app.setDayTotal(START + 10, 49)).toEqual({ code: 'belowLogged', min: 50 })
+    expect(app.setDayTotal(START + 10, 10_001)).toMatchObject({ code: 'outOfRange', max: 10_000 })
+    expect(app.setDayTotal(START + 2, 5)).toMatchObject({ code: 'tooOld' })
+    expect(app.setDayTotal(START + 11, 5)).toEqual({ code: 'future' })
+    expect(totalOn(10)).toBe(50)
+  })
+})
+
+describe('undo', () => {
+  it('takes back each kind of addition in turn, on whichever day it went to', () => {
+    openOn(3)
+    tap(2, 100)
+    bulk(15, wall(2, '20:00'))
+    wait(1000)
+    app.setDayTotal(START + 3, 500)
+    const undone = repeat(0, 4).map(() => app.undoLast())
+    expect(undone.map(({ day, puffs, total }) => [day - START, puffs, total])).toEqual([
+      [3, 498, 2],
+      [2, 15, 0],
+      [3, 1, 1],
+      [3, 1, 0],
+    ])
+    expect(app.undoLast()).toBeNull()
+  })
+
+  it('goes by the order of logging after a restart, and leaves earlier days alone', () => {
+    live(0, [40])
+    openOn(1, '12:00')
+    tap()
+    bulk(15, wall(1, '07:00'))
+    restart()
+    expect(repeat(0, 3).map(() => app.undoLast()?.puffs)).toEqual([15, 1, undefined])
+    expect(totalOn(0)).toBe(40)
+  })
+
+  it('puts back what was undone, once however often it is asked', () => {
+    app.setDayTotal(START, 450)
+    const { day, entries } = app.undoLast()
+    app.restoreEntries(day, entries)
+    app.restoreEntries(day, entries)
+    expect(counts(0)).toEqual([200, 200, 50])
+  })
+
+  it('leaves a day fully logged when its total is put back', () => {
+    app.markDay(START, 'notFullyLogged')
+    app.setDayTotal(START, 450)
+    const { day, entries, mark } = app.undoLast()
+    expect(markOn(0)).toBe('notFullyLogged')
+    app.restoreEntries(day, entries, mark)
+    expect(markOn(0)).toBeNull()
+  })
+
+  it('brings back the mark that the addition cleared', () => {
+    app.markDay(START, 'noPuffs')
+    tap()
+    expect(markOn(0)).toBeNull()
+    app.undoLast()
+    expect(markOn(0)).toBe('noPuffs')
+  })
+})
+
+describe('marks', () => {
+  it('decide whether a finished day counts', () => {
+    live(0, [100, null, 0])
+    const after = (day, mark) => {
+      app.markDay(START + day, mark)
+      return progress()
+    }
+    expect(after(1, 'noPuffs')).toEqual({ days: 2, saved: 75 })
+    expect(after(0, 'notFullyLogged')).toEqual({ days: 1, saved: 50 })
+    expect(after(0, null)).toEqual({ days: 2, saved: 75 })
+    expect(earned()).toContain('noPuffDays-1')
+  })
+
+  it('never say No puffs of a day with entries', () => {
+    tap()
+    app.markDay(START, 'noPuffs')
+    expect(markOn(0)).toBeNull()
+  })
+
+  it('keep Not fully logged through a tap, until a total is stated', () => {
+    app.markDay(START, 'notFullyLogged')
+    tap()
+    expect(markOn(0)).toBe('notFullyLogged')
+    app.setDayTotal(START, 90)
+    expect(markOn(0)).toBeNull()
+  })
+})
+
+describe('tags', () => {
+  it('go on the latest tap, are replaced by another chip and cleared by the same', () => {
+    tap(2)
+    const seen = ['stress', 'coffee', 'coffee'].map((id) => {
+      app.toggleTag(id)
+      return tags(0)
+    })
+    expect(seen).toEqual([
+      [null, 'stress'],
+      [null, 'coffee'],
+      [null, null],
+    ])
+    expect(earned()).toEqual(['logs-1', 'tags-1'])
+  })
+
+  it('spread over the run and no further', () => {
+    tap()
+    tap(1, 300_000)
+    tap(2, 299_999)
+    app.toggleTag('meal')
+    app.spreadTagOverRun()
+    restart()
+    expect(tags(0)).toEqual([null, 'meal', 'meal', 'meal'])
+  })
+
+  it('do nothing once the chips have gone', () => {
+    tap()
+    app.closeTagWindow()
+    app.toggleTag('meal')
+    expect(tags(0)).toEqual([null])
+  })
+
+  it('keep an own trigger through renaming and archiving, and export it by name', async () => {
+    app.addTrigger('Driving')
+    const { id } = app.useSaved.getState().triggers.at(-1)
+    bulk(3, null, id)
+    app.changeTrigger(id, { name: 'Car', archived: true })
+    live(1, [7])
+    phone.decimalSeparator = ','
+    restart()
+    const nameOf = wanted => app.useSaved.getState().triggers.find(trigger => trigger.id === wanted).name
+    const parts = await app.buildCsv(ledger(), nameOf, () => {})
+    expect(parts.join('')).toBe('\uFEFFdate;time;count;trigger\r\n2027-01-04;08:00;3;"Car"\r\n2027-01-05;09:00;7;\r\n')
+  })
+})
+
+it('counts each passed craving once', () => {
+  const craving = { startedAt: 1, intensityStart: 7, intensityEnd: null, outcome: 'abandoned', usedContact: false }
+  app.saveCraving(craving)
+  expect(earned()).toEqual([])
+  repeat(0, 10).forEach(() => app.saveCraving({ ...craving, outcome: 'passed' }))
+  expect(earned()).toEqual(['cravingsPassed-1'])
+  expect(JSON.parse(phone.values.get('cravings'))).toEqual([{ ...craving, outcome: 'passed' }])
+})
