@@ -21,11 +21,13 @@ function clockIn(timeZone: string | null): Intl.DateTimeFormat | null {
 }
 
 function lookUpOffset(at: number): number {
-  const shown = zoneClock?.format(at).match(/\d+/g)?.map(Number)
+  const shown = zoneClock?.format(at)
   if (!shown)
     return 0 - new Date(at).getTimezoneOffset()
-  const [month = 1, day, year = 0, hour = 0, minute] = shown
-  return Math.round((Date.UTC(year, month - 1, day, hour % 24, minute) - at) / MINUTE_MS)
+  const [month = 1, day, year = 0, hour = 0, minute] = shown.match(/\d+/g)!.map(Number)
+  // On iOS the phone's own 12-hour setting can override the format that is asked for.
+  const hourOfDay = /[ap]m/i.test(shown) ? (hour % 12) + (/pm/i.test(shown) ? 12 : 0) : hour % 24
+  return Math.round((Date.UTC(year, month - 1, day, hourOfDay, minute) - at) / MINUTE_MS)
 }
 
 /** Hermes keeps `Date` in the old zone until a restart, so the zone comes from the phone instead. */
