@@ -58,6 +58,14 @@ export function looksUnderLogged(week: Week, days: readonly DayStat[]): boolean 
   return usage !== null && hasEntries && budgetOf(week) >= SMALL_COUNT && averageOf(usage) <= budgetOf(week) * LOW_WEEK_SHARE
 }
 
+export function hasDoubtsAboutLastWeek(ledger: Ledger): boolean {
+  if (!ledger.week.step?.usage)
+    return false
+  const week = ledger.weekAt(ledger.week.index - 1)
+  const days = reviewDays(ledger, week)
+  return days.some(({ doubt }) => doubt) || looksUnderLogged(week, days)
+}
+
 /** What the rule gives this week from last week as it stands now, with `leftOut` applied. Null in week 1. */
 export function recalculate(ledger: Ledger, leftOut: LeftOut = {}): Step | null {
   if (ledger.week.index === 1)

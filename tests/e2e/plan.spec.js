@@ -5,6 +5,7 @@ test('the review explains the budget, and leaving out an empty day shows the new
   await app.liveDays(1, [180, 180, 180, 180, 180, 180, null])
   await app.openOnDay(8)
   await app.expectRing(0, 139)
+  await expect(app.id('prompt-review')).toContainText('Some days look incomplete')
   await app.button('See why').click()
   await expect(app.text('You averaged 154.3 over 7 days. 10% less is 139.')).toBeVisible()
   await app.id('review-day').filter({ hasText: 'Opened with no entry' }).click()
@@ -83,4 +84,15 @@ test('the plan projects next week from the days logged so far and the pending pa
   await page.goto('/plan')
   await expect(app.id('plan-budget')).toHaveText('200')
   await expect(app.id('next-budget')).toHaveText('85')
+})
+
+test('a plan set up under a clock that was ahead starts again only after a confirmation', async ({ app }) => {
+  await app.onboard({ time: '2029-01-06T10:00:00+01:00' })
+  await app.openOnDay(-729)
+  await app.id('prompt-clock').getByRole('button', { name: 'Start from today' }).click()
+  await expect(app.sheet).toContainText('only if the date on your phone is right')
+  await app.save()
+  await app.liveDays(-729, [180])
+  await app.openOnDay(-722)
+  await expect(app.id('week-banner')).toHaveText('Week 2 · budget 162/day')
 })

@@ -25,7 +25,7 @@ function noteOn(day: ReviewedDay, isOut: boolean, t: TFunction): string | undefi
     return t('day.noPuffs')
   if (day.state === 'unknown')
     return undefined
-  return day.total <= day.budget ? t('review.within') : t('today.overBy', { puffs: day.total - day.budget })
+  return day.total <= day.budget ? t('review.within') : t('review.over', { puffs: day.total - day.budget })
 }
 
 export function ReviewDays({ days, leftOut, onToggle }: ReviewDaysProps): ReactNode {

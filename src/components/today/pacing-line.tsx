@@ -32,10 +32,12 @@ export function PacingLine(): ReactNode {
   const now = useNow(REFRESH_MS)
   const entries = useLedgerPart(ledger => ledger.todayLog.entries)
   const summary = useLedgerPart(ledger => ledger.summary)
-  const lastAt = lastPuffAt(entries) ?? summary.lastPuffAt
+  // A day total says that there were puffs, but not when.
+  const lastAt = entries.length > 0 ? lastPuffAt(entries) : summary.lastPuffAt
   const { minute } = wallTimeOf({ at: now, offset: offsetAt(now) })
+  const idleText = t(entries.length === 0 && summary.tally.daysWithLog > 0 ? 'today.noneYet' : 'today.firstHint')
   const parts = [
-    lastAt === null ? t('today.firstHint') : sinceText(t, minutesSince(lastAt, now)),
+    lastAt === null ? idleText : sinceText(t, minutesSince(lastAt, now)),
     ...(lastAt !== null && summary.usualHours ? [comparisonText(t, puffsIn(entries), usualBy(minute, summary.usualHours))] : []),
   ]
   return (

@@ -11,8 +11,11 @@ import { LevelSheet } from '@/components/plan/level-sheet'
 import { Button, IconButton } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Copy } from '@/components/ui/copy'
+import { FormSheet } from '@/components/ui/form-sheet'
 import { Column, Row } from '@/components/ui/layout'
 import { addDays } from '@/domain/day'
+import { isRealDay } from '@/domain/plan-clock'
+import { hasDoubtsAboutLastWeek } from '@/domain/review'
 import { useLedgerPart } from '@/hooks/use-ledger'
 import { restartPlanToday } from '@/stores/lifecycle'
 import { markDay } from '@/stores/log-actions'
@@ -26,11 +29,21 @@ const styles = StyleSheet.create({
   dismiss: { marginTop: -SPACE.sm },
 })
 
+function RestartSheet(): ReactNode {
+  const { t } = useTranslation()
+  const label = t('prompt.clock.action')
+  return (
+    <FormSheet title={label} saveLabel={label} value onSave={restartPlanToday}>
+      <Copy>{t('prompt.clock.confirm')}</Copy>
+    </FormSheet>
+  )
+}
+
 function answersTo({ kind, figure }: Prompt, today: Day, t: TFunction): [label: string, run: () => void][] {
   const yesterday = addDays(today, -1)
   switch (kind) {
     case 'clock':
-      return [[t('prompt.clock.action'), restartPlanToday]]
+      return isRealDay(today) ? [[t('prompt.clock.action'), () => openSheet(<RestartSheet />)]] : []
     case 'review':
       return [[t('prompt.review.action'), () => router.push('/review')]]
     case 'recalculation':
@@ -54,6 +67,7 @@ export function PromptCard({ prompt }: { prompt: Prompt }): ReactNode {
   const { t } = useTranslation()
   const today = useLedgerPart(ledger => ledger.today)
   const { kind, figure } = prompt
+  const hasDoubts = useLedgerPart(ledger => kind === 'review' && hasDoubtsAboutLastWeek(ledger))
   return (
     <Card testID={`prompt-${kind}`} style={styles.card}>
       <Row gap="xs" style={styles.top}>
@@ -61,6 +75,7 @@ export function PromptCard({ prompt }: { prompt: Prompt }): ReactNode {
           <Copy type="smallLabel">{t(`prompt.${kind}.title`, { figure })}</Copy>
           <Copy type="small" tone="soft">
             {t(`prompt.${kind}.body`, { figure })}
+            {hasDoubts && ` ${t('prompt.review.doubts')}`}
           </Copy>
         </Column>
         <Column style={styles.dismiss}>

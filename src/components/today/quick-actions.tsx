@@ -30,11 +30,11 @@ export function QuickActions(): ReactNode {
     const undone = undoLast()
     if (!undone)
       return
-    const { day, puffs, total, entries } = undone
+    const { day, puffs, total, entries, mark } = undone
     showToast({
       text: `${t('today.undone', { count: puffs })} · ${dayName(day)}: ${total}`,
       // One puff is quicker to tap again.
-      action: puffs > 1 ? { label: t('today.putBack'), run: () => restoreEntries(day, entries) } : undefined,
+      action: puffs > 1 ? { label: t('today.putBack'), run: () => restoreEntries(day, entries, mark) } : undefined,
     })
   }
 
