@@ -1,0 +1,103 @@
+import { renderHook } from '@testing-library/react-native'
+import Big from 'big.js'
+import { createElement } from 'react'
+import { dayFromIso } from '@/domain/day'
+import { MILESTONES } from '@/domain/milestones'
+import { LanguageContext } from '@/hooks/use-language'
+import { useMilestoneText } from '@/hooks/use-milestone-text'
+import { formatterFor } from '@/lib/format'
+import { i18n } from '@/lib/i18n'
+import { LANGUAGES } from '@/locales/languages'
+import { resources } from '@/locales/resources'
+
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: false }] }))
+jest.mock('@/hooks/use-ledger', () => ({ useLedgerPart: select => select({ profile: { currency: 'EUR' } }) }))
+
+const PLURAL_SUFFIX = /_(?:zero|one|two|few|many|other)$/
+const BLAME = {
+  en: /fail|relaps/i,
+  pl: /poraż[kc]|niepowodze|nieudan|nie uda|nie powiod|nawr[oó]t|wpad[kc]/i,
+  de: /fehlgeschlagen|fehlschl|scheiter|versag|misserfolg|missl[iu]ng|rückf[aä]ll/i,
+  fr: /échec|échou|rechut|\brat[ée]/i,
+  ko: /실패|재발|재흡연/,
+}
+
+function flatten(tree, prefix = '') {
+  return Object.entries(tree).flatMap(([name, value]) =>
+    typeof value === 'string' ? [[prefix + name, value]] : flatten(value, `${prefix}${name}.`),
+  )
+}
+
+const textsOf = language => flatten(resources[language].translation)
+const placeholdersIn = text => [...new Set(text.match(/\{\{.*?\}\}/g))].sort()
+const withPlainSpaces = text => text.replace(/\s/g, ' ')
+const english = Object.fromEntries(textsOf('en'))
+
+describe.each(LANGUAGES)('%s', (language) => {
+  const texts = textsOf(language)
+
+  it('has every English key and no other, with its own plural categories', () => {
+    const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions()
+    const expected = Object.keys(english).flatMap(key =>
+      PLURAL_SUFFIX.test(key) ? pluralCategories.map(category => key.replace(PLURAL_SUFFIX, `_${category}`)) : key,
+    )
+    expect(texts.map(([key]) => key).sort()).toEqual([...new Set(expected)].sort())
+  })
+
+  it('keeps each placeholder and its format', () => {
+    const found = texts.map(([key, text]) => [key, placeholdersIn(text)])
+    expect(found).toEqual(texts.map(([key]) => [key, placeholdersIn(english[key.replace(PLURAL_SUFFIX, '_other')])]))
+  })
+
+  it('has no empty string', () => {
+    expect(texts.filter(([, text]) => text.trim() === '')).toEqual([])
+  })
+
+  it('never speaks of failure or relapse', () => {
+    expect(texts.filter(([, text]) => BLAME[language].test(text))).toEqual([])
+  })
+
+  it('offers at least 15 different distractions', () => {
+    const ideas = Object.values(i18n.t('distraction', { lng: language, returnObjects: true }))
+    expect(new Set(ideas).size).toBeGreaterThanOrEqual(15)
+  })
+
+  it('gives every milestone its own title and condition, filled in', async () => {
+    await i18n.changeLanguage(language)
+    const wrapper = ({ children }) => createElement(LanguageContext, { value: language }, children)
+    const { result } = renderHook(useMilestoneText, { wrapper })
+    for (const part of ['title', 'condition']) {
+      const shown = MILESTONES.map(milestone => result.current(milestone)[part])
+      expect(shown.filter(text => /^$|^milestone\.|[{}]/.test(text))).toEqual([])
+      expect(new Set(shown).size).toBe(MILESTONES.length)
+    }
+  })
+})
+
+it.each([
+  [1, '1 buch'],
+  [2, '2 buchy'],
+  [5, '5 buchów'],
+  [12, '12 buchów'],
+  [22, '22 buchy'],
+])('declines %i puffs in Polish', (count, text) => {
+  expect(i18n.t('common.puffs', { lng: 'pl', count })).toBe(text)
+})
+
+it.each([
+  ['en', '12,345.6', '€12.50', 'Mar 5, 2027', '2:30 PM'],
+  ['pl', '12 345,6', '12,50 €', '5 mar 2027', '14:30'],
+  ['de', '12.345,6', '12,50 €', '5. März 2027', '14:30'],
+  ['fr', '12 345,6', '12,50 €', '5 mars 2027', '14:30'],
+  ['ko', '12,345.6', '€12.50', '2027년 3월 5일', '오후 2:30'],
+])('writes numbers, money, dates and times as %s does', (language, ...expected) => {
+  const format = formatterFor(language)
+  const shown = [
+    format.number(12_345.6),
+    format.money(new Big('12.5'), 'EUR'),
+    format.fullDate(dayFromIso('2027-03-05')),
+    format.time(14 * 60 + 30),
+  ]
+  expect(shown.map(withPlainSpaces)).toEqual(expected)
+  expect(i18n.t('plan.averageOfBudget', { lng: language, average: 12_345.6, budget: 1500 })).toContain(shown[0])
+})
