@@ -7,6 +7,8 @@ export function applyTheme(choice: ThemeChoice): void {
 
 export function applyLanguage(language: Language): void {
   document.documentElement.lang = language
+  // Korean otherwise breaks in the middle of a word.
+  document.documentElement.style.wordBreak = 'keep-all'
 }
 
 /** Escape stands in for a phone's back button. */

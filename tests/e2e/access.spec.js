@@ -55,6 +55,8 @@ test('the smallest phone shows the ring and every control of Today without scrol
   await app.onboard({ baseline: 1500 })
   for (const testID of ['week-banner', 'today-total', 'log-puff', 'undo', 'open-bulk', 'open-sos'])
     await expect(app.id(testID)).toBeInViewport({ ratio: 1 })
+  await app.id('open-bulk').click()
+  await expect(app.id('bulk-save')).toBeInViewport({ ratio: 1 })
 })
 
 test('roles and names are enough to log, tag and undo, and the new count is announced', async ({ app, page }) => {

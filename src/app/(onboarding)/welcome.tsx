@@ -27,14 +27,14 @@ export default function Welcome(): ReactNode {
   const footer = (
     <Row wrap>
       {(step === 'cost' || step === 'reminder') && (
-        <Button testID="step-skip" look="secondary" label={t('common.skip')} onPress={skip} />
+        <Button testID="step-skip" look="secondary" label={t('common.skip')} onPress={skip} style={{ flexGrow: 1 }} />
       )}
       <Button
         testID="step-next"
         label={t(step === 'reminder' ? 'onboarding.remindMe' : 'common.next')}
         disabled={!canGoOn}
         onPress={next}
-        style={{ flexGrow: 1 }}
+        style={{ flexGrow: 3 }}
       />
     </Row>
   )

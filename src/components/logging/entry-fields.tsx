@@ -3,6 +3,8 @@ import type { Checked } from '@/domain/checked'
 import type { Day, WallTime } from '@/domain/day'
 import type { FieldBinding } from '@/hooks/use-typed-form'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
+import { ScrollView } from 'react-native-gesture-handler'
 import { TriggerChoice } from '@/components/triggers/trigger-choice'
 import { Chip } from '@/components/ui/chip'
 import { Copy } from '@/components/ui/copy'
@@ -11,6 +13,8 @@ import { Picker } from '@/components/ui/picker'
 import { TextField } from '@/components/ui/text-field'
 
 const QUICK_AMOUNTS = [5, 10, 20, 50, 100]
+/** Below this height the chips take one row, so that Save stays in view. */
+const SHORT_SCREEN = 700
 
 interface CountFieldProps {
   field: FieldBinding
@@ -62,12 +66,22 @@ export function WhenField({ days, ...picker }: WhenFieldProps): ReactNode {
 
 export function TriggerField(choice: Parameters<typeof TriggerChoice>[0]): ReactNode {
   const { t } = useTranslation()
+  const isShort = useWindowDimensions().height < SHORT_SCREEN
+  const chips = <TriggerChoice {...choice} />
   return (
     <Column gap="sm">
       <Copy type="smallLabel" tone="soft">
         {t('bulk.trigger')}
       </Copy>
-      <TriggerChoice {...choice} />
+      {isShort
+        ? (
+            <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+              {chips}
+            </ScrollView>
+          )
+        : (
+            chips
+          )}
     </Column>
   )
 }

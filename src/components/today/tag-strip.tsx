@@ -96,6 +96,7 @@ export function RunTagOffer(): ReactNode {
     puffs > 0 && (
       <Button
         testID="tag-run"
+        maxScale={1.2}
         compact
         icon={Layers}
         label={t('today.tagRun', { count: puffs })}

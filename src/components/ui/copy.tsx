@@ -32,6 +32,7 @@ export function Copy({ type = 'body', tone = 'text', centered, maxScale, style, 
   return (
     <Text
       maxFontSizeMultiplier={scaleLimit}
+      lineBreakStrategyIOS="hangul-word"
       style={[
         styles.text,
         textSize(size, line, scaleLimit),

@@ -71,7 +71,7 @@ export function ListRow({
       {icon && <Icon shape={icon} tone={tone} />}
       <Column fill>
         <Row wrap spread style={styles.line}>
-          <Copy type="label" tone={tone}>
+          <Copy type="label" tone={tone} maxScale={1.5}>
             {label}
           </Copy>
           {value
