@@ -51,3 +51,17 @@ test('a day of 1500 entries mounts few rows, and older days are a fold or a jump
   await app.button('Back to the latest days').click()
   await expect(app.id('history-day').first()).toContainText('Today')
 })
+
+test('a double tap opens History once, and leaving it closes its sheet', async ({ app, page }) => {
+  await app.onboard()
+  await app.bulk(5)
+  await app.button('All entries').evaluate((button) => {
+    button.click()
+    button.click()
+  })
+  await app.id('history-entry').click()
+  await expect(app.sheet).toBeVisible()
+  await page.goBack()
+  await expect(app.sheet).toHaveCount(0)
+  await app.expectRing(5, 200)
+})

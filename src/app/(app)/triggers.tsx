@@ -35,7 +35,7 @@ export default function Triggers(): ReactNode {
               icon={Sparkles}
               title={t('insights.lockedTitle')}
               body={t('insights.lockedBody')}
-              action={{ label: t('insights.unlock'), run: () => router.push('/paywall') }}
+              action={{ label: t('insights.unlock'), run: () => router.navigate('/paywall') }}
             />
           )}
     </Page>

@@ -60,7 +60,7 @@ export function PastWeeks({ ledger }: { ledger: Ledger }): ReactNode {
             key={index}
             label={t('review.title', { index })}
             detail={usageText(result)}
-            onPress={() => router.push({ pathname: '/review', params: { week: index } })}
+            onPress={() => router.navigate({ pathname: '/review', params: { week: index } })}
           />
         )
       })

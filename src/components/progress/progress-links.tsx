@@ -16,14 +16,14 @@ export function ProgressLinks({ ledger }: { ledger: Ledger }): ReactNode {
   const topText = top ? `${nameOf(top.triggerId)} (${t('common.puffs', { count: top.puffs })})` : t('progress.noTopTrigger')
   return (
     <List>
-      <ListRow icon={ListIcon} label={t('history.title')} onPress={() => router.push('/history')} />
+      <ListRow icon={ListIcon} label={t('history.title')} onPress={() => router.navigate('/history')} />
       <ListRow
         icon={Tag}
         label={t('insights.title')}
         detail={t('progress.topTrigger', { trigger: topText })}
-        onPress={() => router.push('/triggers')}
+        onPress={() => router.navigate('/triggers')}
       />
-      <ListRow icon={TrendingDown} label={t('plan.title')} onPress={() => router.push('/plan')} />
+      <ListRow icon={TrendingDown} label={t('plan.title')} onPress={() => router.navigate('/plan')} />
     </List>
   )
 }

@@ -60,7 +60,7 @@ export function AppSettings(): ReactNode {
           icon={Sparkles}
           label={t('common.premium')}
           value={t(isPremium ? 'settings.premiumOn' : 'settings.premiumOff')}
-          onPress={() => router.push('/paywall')}
+          onPress={() => router.navigate('/paywall')}
         />
       </List>
       <Column gap="sm">

@@ -42,7 +42,7 @@ export function DataSettings(): ReactNode {
 
   const startExport = async (): Promise<void> => {
     if (!isPremium)
-      return router.push('/paywall')
+      return router.navigate('/paywall')
     setExported(0)
     await attempt(exportCsv(nameOf, setExported))
     setExported(null)

@@ -49,7 +49,7 @@ export function SupportSettings(): ReactNode {
   const isRefused = useReminderStatus(status => status.isRefused)
   return (
     <List title={t('settings.support')}>
-      <ListRow icon={Tag} label={t('myTriggers.title')} onPress={() => router.push('/my-triggers')} />
+      <ListRow icon={Tag} label={t('myTriggers.title')} onPress={() => router.navigate('/my-triggers')} />
       <ListRow
         icon={HeartHandshake}
         label={t('contact.title')}

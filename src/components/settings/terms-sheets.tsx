@@ -32,7 +32,7 @@ interface TermSheetProps {
 
 function openPaywall(): void {
   closeSheet()
-  router.push('/paywall')
+  router.navigate('/paywall')
 }
 
 function TermSheet({ term, children, ...sheet }: TermSheetProps): ReactNode {

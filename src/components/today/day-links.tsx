@@ -20,7 +20,7 @@ export function DayLinks(): ReactNode {
         value={mark ? t(`day.${mark}`) : undefined}
         onPress={() => openSheet(<DaySheet day={today} />)}
       />
-      <ListRow icon={ListIcon} label={t('today.allEntries')} onPress={() => router.push('/history')} />
+      <ListRow icon={ListIcon} label={t('today.allEntries')} onPress={() => router.navigate('/history')} />
     </List>
   )
 }

@@ -45,7 +45,7 @@ function answersTo({ kind, figure }: Prompt, today: Day, t: TFunction): [label: 
     case 'clock':
       return isRealDay(today) ? [[t('prompt.clock.action'), () => openSheet(<RestartSheet />)]] : []
     case 'review':
-      return [[t('prompt.review.action'), () => router.push('/review')]]
+      return [[t('prompt.review.action'), () => router.navigate('/review')]]
     case 'recalculation':
       return [[t('prompt.recalculation.action', { figure }), () => takeRecalculation()]]
     case 'baseline':

@@ -62,7 +62,7 @@ export function QuickActions(): ReactNode {
         icon={LifeBuoy}
         label={t('today.sos')}
         aria-label={t('today.sosSpoken')}
-        onPress={() => router.push('/sos')}
+        onPress={() => router.navigate('/sos')}
       />
     </Row>
   )

@@ -34,7 +34,7 @@ export function WeekBanner(): ReactNode {
     <Touch
       testID="week-banner"
       accessibilityHint={t('today.bannerHint')}
-      onPress={() => router.push('/plan')}
+      onPress={() => router.navigate('/plan')}
       style={[styles.banner, { backgroundColor: colors.card, borderColor: colors.border }]}
     >
       <Copy type="smallLabel" centered maxScale={1.5}>
