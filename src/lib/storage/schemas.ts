@@ -21,7 +21,8 @@ const ordinal = z.int().check(z.positive())
 const instant = z.int()
 const day = z.custom<Day>(value => Number.isInteger(value) && Math.abs(value as number) <= LAST_DAY)
 const decimal = z.string().check(z.regex(/^\d+(\.\d+)?$/))
-const hours = z.nullable(z.array(z.number()).check(z.length(24)))
+// One plain check, not a schema for each hour: every launch and every cached day has these.
+const hours = z.nullable(z.custom<number[]>(value => Array.isArray(value) && value.length === 24 && value.every(Number.isFinite)))
 const dayStat = z.object({ total: count, state: z.enum(DAY_STATES) })
 const cost = z.object({ unitPrice: decimal, puffsPerUnit: within(PUFFS_PER_UNIT) })
 const terms = z.object({
