@@ -76,6 +76,7 @@ export default antfu(
     },
   },
   { files: ['src/app/**'], rules: { 'react-refresh/only-export-components': 'off' } },
+  { files: ['**/*.json'], rules: { 'max-lines': 'off' } },
   ...LAYERS.map(layerRules),
   {
     files: ['tests/**'],

@@ -26,7 +26,7 @@ export interface Step {
   usage: Usage | null
 }
 
-export const MAX_RISE_PCT = 20
+const MAX_RISE_PCT = 20
 
 /** Null when nothing was logged: opens alone would read as a week of zero puffs. */
 export function usageOf(days: readonly DayStat[]): Usage | null {
@@ -40,7 +40,7 @@ export function averageOf({ puffs, days }: Usage): number {
   return puffs / days
 }
 
-export function isHoldWeek(index: number, { holdEvery }: Terms): boolean {
+function isHoldWeek(index: number, { holdEvery }: Terms): boolean {
   return index % holdEvery === 0
 }
 

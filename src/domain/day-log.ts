@@ -4,7 +4,7 @@ import { refuse } from './checked'
 import { addDays, dayOf } from './day'
 import { BACKDATE_DAYS, DAY_TOTAL, ENTRY_COUNT } from './limits'
 
-export const MERGE_WINDOW_MS = 300
+const MERGE_WINDOW_MS = 300
 
 /** A `total` entry tops up a day's count, so its time of day means nothing. */
 export const ENTRY_KINDS = ['tap', 'bulk', 'total'] as const

@@ -16,7 +16,7 @@ const TARGETS = {
   saved: [10, 50, 100, 500],
 } as const
 
-export type Measure = keyof typeof TARGETS
+type Measure = keyof typeof TARGETS
 export type Measures = Partial<Record<Measure, number>>
 
 export interface Milestone {

@@ -10,7 +10,7 @@ const CORRECTION_SHARE = 0.9
 const EARLIEST_REAL_DAY = dayFromIso('2020-01-01')
 
 /** The clock fell back into weeks that were really lived, so it may be the one that is wrong. */
-export interface Setback {
+interface Setback {
   from: number
   to: number
   week: number

@@ -75,7 +75,7 @@ const FINDERS: Record<PromptKind, Finder> = {
       : null,
 }
 
-export const PROMPT_KINDS = Object.keys(FINDERS) as PromptKind[]
+const PROMPT_KINDS = Object.keys(FINDERS) as PromptKind[]
 
 /** Choosing a level settles every offer to choose one. */
 export const LEVEL_PROMPTS: PromptKind[] = ['away', 'heavyWeek', 'newBaseline']

@@ -13,7 +13,7 @@ const LOW_WEEK_SHARE = 0.6
 /** Under this, halving from one day to the next is ordinary. */
 const SMALL_COUNT = 10
 
-export type Doubt = 'openedOnly' | 'partDay' | 'farBelow'
+type Doubt = 'openedOnly' | 'partDay' | 'farBelow'
 
 export interface ReviewedDay extends DayStat {
   day: Day

@@ -3,7 +3,7 @@ import type { Ledger } from './ledger'
 import { daysFrom } from './day'
 import { puffsByHour } from './day-stat'
 
-export interface TriggerShare {
+interface TriggerShare {
   triggerId: string
   puffs: number
 }

@@ -3,7 +3,7 @@ import { refuse } from './checked'
 import { MAX_TRIGGER_NAME } from './limits'
 import { parseName } from './typed-input'
 
-export const BUILT_IN_TRIGGERS = ['stress', 'boredom', 'coffee', 'meal', 'social', 'other'] as const
+const BUILT_IN_TRIGGERS = ['stress', 'boredom', 'coffee', 'meal', 'social', 'other'] as const
 export type BuiltInTrigger = (typeof BUILT_IN_TRIGGERS)[number]
 
 export interface Trigger {

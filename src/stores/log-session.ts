@@ -4,7 +4,7 @@ import { create } from 'zustand'
 
 export const TAG_WINDOW_MS = 5000
 
-export interface Addition {
+interface Addition {
   day: Day
   /** The mark that the addition cleared, for Undo to put back. */
   clearedMark: DayMark | null

@@ -1,5 +1,5 @@
 /** One way to pay for the product. */
-export interface StorePlan {
+interface StorePlan {
   id: string
   price: string
   /** An ISO 8601 duration, such as P1Y. */

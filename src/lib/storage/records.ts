@@ -3,7 +3,7 @@ import { scrubDisk } from './disk'
 import { useStorageHealth } from './health'
 import { commit, discardStaged, JOURNAL_KEY, readText, resumeJournal, stage } from './writer'
 
-export const FORMAT_VERSION = 1
+const FORMAT_VERSION = 1
 /** A month of days and then some. The limit keeps an export or a long scroll from filling the heap. */
 const CACHED_RECORDS = 96
 /** Without this record, every total is worked out again from the entries. */
