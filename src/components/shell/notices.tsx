@@ -74,7 +74,7 @@ export function Notices(): ReactNode {
   // These two screens keep their controls at the bottom.
   const isOnTop = ['/today', '/sos'].includes(usePathname())
   return (
-    <View style={[styles.layer, isOnTop ? { top: top + SPACE.sm } : { bottom: bottom + BOTTOM_CLEARANCE }]}>
+    <View role="complementary" style={[styles.layer, isOnTop ? { top: top + SPACE.sm } : { bottom: bottom + BOTTOM_CLEARANCE }]}>
       <View style={styles.stack}>
         {hasUnsaved && <NoticePill text={t('trouble.unsaved')} />}
         {foundDamage && (
