@@ -18,5 +18,5 @@ module.exports = defineConfig({
     actionTimeout: 15_000,
     launchOptions: launchOptions(),
   },
-  webServer: { command: `serve dist --single --listen tcp://127.0.0.1:${PORT}`, port: PORT, env: { NO_UPDATE_CHECK: '1' } },
+  webServer: { command: `serve dist --listen tcp://127.0.0.1:${PORT}`, port: PORT, env: { NO_UPDATE_CHECK: '1' } },
 })
