@@ -40,6 +40,11 @@ export function averageOf({ puffs, days }: Usage): number {
   return puffs / days
 }
 
+/** Rounded down, so that a cut is never overstated. Negative for a budget above the baseline. */
+export function cutPct(budget: number, { baseline }: Terms): number {
+  return Math.floor(((baseline - budget) * 100) / baseline)
+}
+
 function isHoldWeek(index: number, { holdEvery }: Terms): boolean {
   return index % holdEvery === 0
 }

@@ -2,6 +2,7 @@ import type { Day } from './day'
 import type { DayLog } from './day-log'
 import type { DayStat } from './day-stat'
 import type { Week } from './week'
+import { cutPct } from './budget'
 import { addDays, DAYS_IN_WEEK } from './day'
 import { isConfirmed, isWithin, puffsAvoided, puffsByHour, statOf } from './day-stat'
 import { budgetOn } from './week'
@@ -64,7 +65,7 @@ function addStep(tally: Tally, { step, terms }: Week): Tally {
   return {
     ...tally,
     holdWeeks: tally.holdWeeks + Number(step.isHold),
-    bestCutPct: Math.max(tally.bestCutPct, Math.floor(((terms.baseline - step.budget) * 100) / terms.baseline)),
+    bestCutPct: Math.max(tally.bestCutPct, cutPct(step.budget, terms)),
     goalsReached: tally.goalsReached + Number(step.budget <= terms.goal),
   }
 }

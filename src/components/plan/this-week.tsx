@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { Copy } from '@/components/ui/copy'
 import { LeadCard } from '@/components/ui/lead-card'
+import { cutPct } from '@/domain/budget'
 import { budgetOf } from '@/domain/week'
 import { useFormat } from '@/hooks/use-language'
 import { useStepText } from '@/hooks/use-step-text'
@@ -18,8 +19,7 @@ export function ThisWeek({ week }: { week: Week }): ReactNode {
   const budget = budgetOf(week)
   const planned = week.step ? stepText(week.step, week.terms) : t('plan.firstWeek')
   const isChosen = budget !== (week.step?.budget ?? baseline)
-  // Rounded down, as the milestones are.
-  const share = format.percent(Math.floor(((baseline - budget) * 100) / baseline) / 100)
+  const share = format.percent(cutPct(budget, week.terms) / 100)
 
   return (
     <LeadCard label={t('plan.thisWeek')} figure={budget} testID="plan-budget">
