@@ -19,7 +19,7 @@ export function levelChoices(ledger: Ledger): LevelChoice[] {
   const usage = ledger.week.step?.usage
   const candidates = [
     ['beforeBreak', budgetBeforeBreak(ledger)],
-    ['lastWeek', usage ? Math.ceil(averageOf(usage)) : null],
+    ['lastWeek', usage ? Math.round(averageOf(usage)) : null],
     ['baseline', ledger.profile.terms.baseline],
   ] as const
   return candidates.flatMap(([source, level]) => (level !== null && level >= min && level <= max ? [{ source, level }] : []))

@@ -63,7 +63,7 @@ const FINDERS: Record<PromptKind, Finder> = {
   },
   heavyWeek: ({ week: { index, step } }) =>
     step?.usage && averageOf(step.usage) > step.previousBudget * HEAVY_WEEK_RATIO
-      ? { occasion: index, figure: Math.ceil(averageOf(step.usage)) }
+      ? { occasion: index, figure: Math.round(averageOf(step.usage)) }
       : null,
   newBaseline: ({ week, profile: { terms } }) =>
     terms.baseline === week.terms.baseline ? null : { occasion: `${week.index}/${terms.baseline}`, figure: terms.baseline },
