@@ -3,8 +3,13 @@ import { AppState } from 'react-native'
 import { closeTagWindow, TAG_WINDOW_MS, useLogSession } from '@/stores/log-session'
 import { useScreenReader } from './use-screen-reader'
 
-/** The id of the entry that the chips tag, or null once their time is up. With a screen reader it never is. */
+/** The id of the entry that the chips tag, or null once their time is up. */
 export function useTagTarget(): number | null {
+  return useLogSession(session => session.tagTarget?.id ?? null)
+}
+
+/** Closes the tag window when its time is up. With a screen reader it never is. */
+export function useTagExpiry(): void {
   const target = useLogSession(session => session.tagTarget)
   const hasScreenReader = useScreenReader()
 
@@ -20,6 +25,4 @@ export function useTagTarget(): number | null {
       subscription.remove()
     }
   }, [target, hasScreenReader])
-
-  return target?.id ?? null
 }

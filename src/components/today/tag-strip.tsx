@@ -11,7 +11,7 @@ import { Touch } from '@/components/ui/touch'
 import { puffsIn } from '@/domain/day-log'
 import { runAround, triggersIn } from '@/domain/runs'
 import { useLedgerPart } from '@/hooks/use-ledger'
-import { useTagTarget } from '@/hooks/use-tag-target'
+import { useTagExpiry, useTagTarget } from '@/hooks/use-tag-target'
 import { useColors } from '@/hooks/use-theme'
 import { useTriggerName } from '@/hooks/use-trigger-name'
 import { announce } from '@/lib/screen-reader'
@@ -70,6 +70,7 @@ function TagChips({ tagged }: { tagged: string | null }): ReactNode {
 
 /** A slot of fixed height, so that nothing moves when the chips take over from the pacing line. */
 export function TagStrip(): ReactNode {
+  useTagExpiry()
   const targetId = useTagTarget()
   const tagged = useTagOf(targetId)
   const hasTriggers = useSaved(saved => saved.triggers.some(({ archived }) => !archived))
