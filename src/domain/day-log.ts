@@ -35,6 +35,10 @@ export function puffsIn(entries: readonly Entry[]): number {
   return entries.reduce((sum, entry) => sum + entry.count, 0)
 }
 
+export function hasDayTotal(log: DayLog): boolean {
+  return log.entries.some(entry => entry.kind === 'total')
+}
+
 /** The entry that was logged last, which a back-dated one can be without coming last. */
 export function newestEntry(log: DayLog): Entry | undefined {
   return log.entries.reduce<Entry | undefined>((newest, entry) => (newest && newest.id > entry.id ? newest : entry), undefined)

@@ -35,7 +35,7 @@ export function wallTimeOf(moment: Moment): WallTime {
   return { day, minute: Math.floor((moment.at - day * DAY_MS) / MINUTE_MS) + moment.offset }
 }
 
-/** The wall time as a UTC timestamp, which is how formatters and pickers take a time with no zone. */
+/** The wall time as a UTC timestamp, which is how pickers take a time with no zone. */
 export function wallStamp({ day, minute }: WallTime): number {
   return day * DAY_MS + minute * MINUTE_MS
 }

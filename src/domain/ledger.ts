@@ -38,6 +38,10 @@ export function budgetFor(ledger: Ledger, day: Day): number | null {
   return index < 1 || day > ledger.today ? null : budgetOn(ledger.weekAt(index), day)
 }
 
+export function todayBudget({ week, today }: Ledger): number {
+  return budgetOn(week, today)
+}
+
 export function todayStat(ledger: Ledger): DayStat {
   return statOf(ledger.todayLog)
 }

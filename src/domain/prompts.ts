@@ -2,6 +2,7 @@ import type { Day } from './day'
 import type { Ledger } from './ledger'
 import { averageOf } from './budget'
 import { DAYS_IN_WEEK } from './day'
+import { hasDayTotal } from './day-log'
 import { budgetFor } from './ledger'
 import { BASELINE } from './limits'
 import { correctedBudget } from './review'
@@ -70,9 +71,7 @@ const FINDERS: Record<PromptKind, Finder> = {
   yesterday: ({ summary: { day, yesterday }, today }) =>
     day === today && (yesterday?.state === 'unknown' || yesterday?.state === 'opened') ? { occasion: today } : null,
   setUpDay: ({ today, profile, todayLog }) =>
-    today === profile.startDay && !todayLog.mark && todayLog.entries.every(entry => entry.kind !== 'total')
-      ? { occasion: today }
-      : null,
+    today === profile.startDay && !todayLog.mark && !hasDayTotal(todayLog) ? { occasion: today } : null,
 }
 
 const PROMPT_KINDS = Object.keys(FINDERS) as PromptKind[]

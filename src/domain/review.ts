@@ -4,6 +4,7 @@ import type { DayStat } from './day-stat'
 import type { Ledger } from './ledger'
 import type { Week } from './week'
 import { averageOf, usageOf } from './budget'
+import { hasDayTotal } from './day-log'
 import { statOf } from './day-stat'
 import { budgetOf, budgetOn, daysOf, stepAfter } from './week'
 
@@ -46,7 +47,7 @@ export function reviewDays(ledger: Ledger, week: Week): ReviewedDay[] {
     const day = days[position]!
     const budget = budgetOn(week, day)
     const others = stats.filter(other => other !== stat && other.state === 'logged').map(other => other.total)
-    const isPartDay = day === ledger.profile.startDay && ledger.logOn(day).entries.every(entry => entry.kind !== 'total')
+    const isPartDay = day === ledger.profile.startDay && !hasDayTotal(ledger.logOn(day))
     return { total: stat.total, state: stat.state, day, budget, doubt: doubtAbout(stat, median(others) ?? budget, isPartDay) }
   })
 }

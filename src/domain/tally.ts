@@ -4,6 +4,7 @@ import type { DayStat } from './day-stat'
 import type { Week } from './week'
 import { cutPct } from './budget'
 import { addDays, DAYS_IN_WEEK } from './day'
+import { hasDayTotal } from './day-log'
 import { isConfirmed, isWithin, puffsAvoided, puffsByHour, statOf } from './day-stat'
 import { budgetOn } from './week'
 
@@ -54,7 +55,7 @@ export function isBreak(lastConfirmedDay: Day, day: Day): boolean {
 
 export function finishDay(log: DayLog, isSetUpDay: boolean): FinishedDay {
   const stat = statOf(log)
-  const isTimed = stat.state === 'logged' && !isSetUpDay && log.entries.every(entry => entry.kind !== 'total')
+  const isTimed = stat.state === 'logged' && !isSetUpDay && !hasDayTotal(log)
   return { ...stat, hours: isTimed ? puffsByHour(log.entries) : null }
 }
 

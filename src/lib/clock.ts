@@ -31,14 +31,13 @@ function lookUpOffset(at: number): number {
 }
 
 /** Hermes keeps `Date` in the old zone until a restart, so the zone comes from the phone instead. */
-export function refreshZone(): string | null {
+export function refreshZone(): void {
   const { timeZone } = getCalendars()[0]
   if (timeZone !== zone) {
     zone = timeZone
     zoneClock = clockIn(timeZone)
     lastLookUp = { step: Number.NaN, offset: 0 }
   }
-  return zone
 }
 
 export function offsetAt(at: number): number {

@@ -3,12 +3,13 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium'
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold'
 import { useFonts } from 'expo-font'
 import { hide } from 'expo-splash-screen'
-import { useEffect, useState } from 'react'
+import { useEffect } from 'react'
 import { AppState } from 'react-native'
 import { MINUTE_MS } from '@/domain/day'
 import { onOutsideWrite } from '@/lib/host'
 import { commit } from '@/lib/storage/writer'
 import { clearExports } from '@/stores/data-actions'
+import { useLedgerStore } from '@/stores/ledger-store'
 import { followClock, followOutsideChange, launch, returnToForeground } from '@/stores/lifecycle'
 
 /** Midnight falls on a whole minute in every zone. */
@@ -30,12 +31,10 @@ function everyMinute(run: () => void): () => void {
 /** Opens the store and keeps it in step with the clock. True once there is something to draw. */
 export function useLaunch(): boolean {
   const [hasFonts, fontError] = useFonts({ Inter_400Regular, Inter_500Medium, Inter_700Bold })
-  const [isOpen, setIsOpen] = useState(false)
+  const isOpen = useLedgerStore(state => state.phase !== 'starting')
 
   useEffect(() => {
     launch()
-    // eslint-disable-next-line react/set-state-in-effect -- the store must be open before the first screen draws
-    setIsOpen(true)
     clearExports().catch(console.warn)
     // Leaving is the last chance for a write that has not succeeded yet.
     const subscription = AppState.addEventListener('change', state => (state === 'active' ? returnToForeground() : commit()))

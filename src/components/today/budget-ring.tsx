@@ -4,7 +4,7 @@ import { Copy } from '@/components/ui/copy'
 import { Column } from '@/components/ui/layout'
 import { Ring } from '@/components/ui/ring'
 import { puffsIn } from '@/domain/day-log'
-import { budgetOn } from '@/domain/week'
+import { todayBudget } from '@/domain/ledger'
 import { useLedgerPart } from '@/hooks/use-ledger'
 import { textSize } from '@/theme/text-size'
 
@@ -13,7 +13,7 @@ const ROOMY_SIZE = 190
 export function BudgetRing({ size }: { size: number }): ReactNode {
   const { t } = useTranslation()
   const total = useLedgerPart(ledger => puffsIn(ledger.todayLog.entries))
-  const budget = useLedgerPart(ledger => budgetOn(ledger.week, ledger.today))
+  const budget = useLedgerPart(todayBudget)
   const balance = t(total > budget ? 'today.overBy' : 'today.left', { puffs: Math.abs(budget - total) })
   const digitSize = Math.round(size * (total < 10_000 ? 0.25 : 0.2))
   const isRoomy = size >= ROOMY_SIZE

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet } from 'react-native'
 import { Copy } from '@/components/ui/copy'
 import { Icon } from '@/components/ui/icon'
-import { budgetOn } from '@/domain/week'
+import { todayBudget } from '@/domain/ledger'
 import { useLedgerPart } from '@/hooks/use-ledger'
 import { useColors } from '@/hooks/use-theme'
 import { feelPuff } from '@/lib/haptics'
@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
 export function PuffPad({ height, onLog }: { height: number, onLog: () => void }): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
-  const budget = useLedgerPart(ledger => budgetOn(ledger.week, ledger.today))
+  const budget = useLedgerPart(todayBudget)
 
   const log = (): void => {
     const total = logPuff()

@@ -6,7 +6,8 @@ import { StyleSheet } from 'react-native'
 import { Copy } from '@/components/ui/copy'
 import { Icon } from '@/components/ui/icon'
 import { Touch } from '@/components/ui/touch'
-import { budgetOn, kindOf } from '@/domain/week'
+import { todayBudget } from '@/domain/ledger'
+import { kindOf } from '@/domain/week'
 import { useLedgerPart } from '@/hooks/use-ledger'
 import { useColors } from '@/hooks/use-theme'
 import { RADIUS, SPACE } from '@/theme/metrics'
@@ -29,7 +30,7 @@ export function WeekBanner(): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
   const week = useLedgerPart(ledger => ledger.week)
-  const today = useLedgerPart(ledger => ledger.today)
+  const budget = useLedgerPart(todayBudget)
   return (
     <Touch
       testID="week-banner"
@@ -38,7 +39,7 @@ export function WeekBanner(): ReactNode {
       style={[styles.banner, { backgroundColor: colors.card, borderColor: colors.border }]}
     >
       <Copy type="smallLabel" centered maxScale={1.5}>
-        {t(`today.banner.${kindOf(week)}`, { index: week.index, budget: budgetOn(week, today) })}
+        {t(`today.banner.${kindOf(week)}`, { index: week.index, budget })}
       </Copy>
       <Icon shape={ChevronRight} tone="soft" size={16} />
     </Touch>

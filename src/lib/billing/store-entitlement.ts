@@ -1,7 +1,7 @@
 import type { StorePurchase } from './store-module'
 import type { Entitlement } from './types'
 
-const DAY_MS = 24 * 60 * 60 * 1000
+import { DAY_MS } from '@/domain/day'
 
 /** Play does not tell the app when a subscription ends, so each answer renews a lease. */
 const PLAY_LEASE_MS = 7 * DAY_MS
