@@ -2,11 +2,12 @@
 import { addDays } from '@/domain/day'
 import { budgetOf } from '@/domain/week'
 import { momentHere, now } from '@/lib/clock'
-import { ledgerAt } from '@/stores/ledger-store'
 import { logPuff, markDay, setDayTotal } from '@/stores/log-actions'
 import { dismissPrompt } from '@/stores/plan-actions'
-import { save, setContact } from '@/stores/saved-store'
+import { save } from '@/stores/saved-store'
+import { setContact } from '@/stores/settings-actions'
 import { spreadTagOverRun, toggleTag } from '@/stores/tag-actions'
+import { trackerAt } from '@/stores/tracker-store'
 import { phone } from './headless/phone'
 import { setUp, wakeOn } from './headless/steady-user'
 
@@ -51,7 +52,7 @@ const startDay = setUp(until, DAYS, {
 for (let elapsed = 0; elapsed <= DAYS; elapsed++) {
   const day = addDays(startDay, elapsed)
   wakeOn(day)
-  const puffs = Math.round(budgetOf(ledgerAt(now()).week) * EFFORT[elapsed % EFFORT.length])
+  const puffs = Math.round(budgetOf(trackerAt(now()).week) * EFFORT[elapsed % EFFORT.length])
   if (elapsed === 18)
     markDay(day, 'notFullyLogged')
   else if (elapsed === 33)

@@ -1,8 +1,8 @@
 import { addDays, dayOf, MINUTE_MS } from '@/domain/day'
 import { addTap, EMPTY_LOG } from '@/domain/day-log'
 import { momentHere, now, offsetAt } from '@/lib/clock'
-import { apply, ledgerAt } from '@/stores/ledger-store'
 import { finishOnboarding, launch, returnToForeground } from '@/stores/lifecycle'
+import { apply, trackerAt } from '@/stores/tracker-store'
 import { phone } from './phone'
 
 const WAKING_MINUTE = 7 * 60
@@ -27,12 +27,12 @@ export function setUp(today, days, answers) {
 /** Spreads single taps over the waking hours from now. They are saved together, which is quicker and stores the same. */
 export function tapThroughDay(taps) {
   const moment = now()
-  const ledger = ledgerAt(moment)
+  const tracker = trackerAt(moment)
   const entries = Array.from({ length: taps }, (_, position) => {
     const at = moment.at + Math.floor((position * WAKING_MS) / taps)
     return addTap(EMPTY_LOG, { at, offset: offsetAt(at) }, null).entries[0]
   })
-  apply(ledger, { logs: [[ledger.today, { ...ledger.todayLog, entries }]] })
+  apply(tracker, { logs: [[tracker.today, { ...tracker.todayLog, entries }]] })
 }
 
 /** A user with baseline `perDay`, and `days` finished days of that many taps before `today`. */

@@ -9,8 +9,8 @@ import { DeadEnd } from '@/components/shell/dead-end'
 import { Notices } from '@/components/shell/notices'
 import { AppearanceProvider } from '@/providers/appearance-provider'
 import { useLaunch } from '@/providers/use-launch'
-import { useLedgerStore } from '@/stores/ledger-store'
 import { closeSheet } from '@/stores/sheet-store'
+import { useTrackerStore } from '@/stores/tracker-store'
 
 void preventAutoHideAsync()
 
@@ -30,7 +30,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
 
 function Routes(): ReactNode {
   const { t } = useTranslation()
-  const phase = useLedgerStore(state => state.phase)
+  const phase = useTrackerStore(state => state.phase)
   if (phase === 'newerFormat')
     return <DeadEnd title={t('trouble.newerTitle')} body={t('trouble.newerBody')} />
   return (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { Redirect } from 'expo-router'
-import { useLedgerStore } from '@/stores/ledger-store'
+import { useTrackerStore } from '@/stores/tracker-store'
 
 export default function Start(): ReactNode {
-  const isTracking = useLedgerStore(state => state.phase === 'tracking')
+  const isTracking = useTrackerStore(state => state.phase === 'tracking')
   return <Redirect href={isTracking ? '/today' : '/welcome'} />
 }

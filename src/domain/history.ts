@@ -1,10 +1,10 @@
 import type { Day } from './day'
 import type { DayMark, Entry } from './day-log'
 import type { DayStat } from './day-stat'
-import type { Ledger } from './ledger'
+import type { Tracker } from './tracker'
 import { daysFrom } from './day'
 import { statOf } from './day-stat'
-import { budgetFor } from './ledger'
+import { budgetFor } from './tracker'
 
 export interface DayRow {
   type: 'day'
@@ -22,19 +22,19 @@ export interface EntryRow {
 }
 
 /** Newest first: every day of the plan, and any day outside it that holds entries. */
-export function historyDays(ledger: Ledger): Day[] {
+export function historyDays(tracker: Tracker): Day[] {
   const {
     today,
     profile: { startDay },
-  } = ledger
+  } = tracker
   const planDays = today < startDay ? [] : daysFrom(startDay, today - startDay + 1)
-  const outside = ledger.storedDays().filter(day => (day < startDay || day > today) && ledger.logOn(day).entries.length > 0)
+  const outside = tracker.storedDays().filter(day => (day < startDay || day > today) && tracker.logOn(day).entries.length > 0)
   return [...planDays, ...outside].sort((one, other) => other - one)
 }
 
-function historyRows(ledger: Ledger, day: Day, isFolded: boolean): (DayRow | EntryRow)[] {
-  const log = ledger.logOn(day)
-  const header: DayRow = { type: 'day', day, stat: statOf(log), mark: log.mark, budget: budgetFor(ledger, day), isFolded }
+function historyRows(tracker: Tracker, day: Day, isFolded: boolean): (DayRow | EntryRow)[] {
+  const log = tracker.logOn(day)
+  const header: DayRow = { type: 'day', day, stat: statOf(log), mark: log.mark, budget: budgetFor(tracker, day), isFolded }
   const entries = isFolded
     ? []
     : log.entries.map((entry, position): EntryRow => ({ type: 'entry', entry, isLast: position === 0 }))
@@ -42,11 +42,11 @@ function historyRows(ledger: Ledger, day: Day, isFolded: boolean): (DayRow | Ent
 }
 
 /** Rows for as many whole days as it takes to reach `wanted`, so that older days stay unread. */
-export function historyPage(ledger: Ledger, days: readonly Day[], folded: readonly Day[], wanted: number): (DayRow | EntryRow)[] {
+export function historyPage(tracker: Tracker, days: readonly Day[], folded: readonly Day[], wanted: number): (DayRow | EntryRow)[] {
   const rows: (DayRow | EntryRow)[][] = []
   for (let count = 0; count < wanted && rows.length < days.length; count += rows.at(-1)!.length) {
     const day = days[rows.length]!
-    rows.push(historyRows(ledger, day, folded.includes(day)))
+    rows.push(historyRows(tracker, day, folded.includes(day)))
   }
   return rows.flat()
 }

@@ -1,5 +1,5 @@
-import type { Ledger } from './ledger'
 import type { Range } from './limits'
+import type { Tracker } from './tracker'
 import { averageOf } from './budget'
 import { BASELINE } from './limits'
 import { budgetBeforeBreak } from './prompts'
@@ -9,18 +9,18 @@ export interface LevelChoice {
   level: number
 }
 
-export function levelRange({ week }: Ledger): Range {
+export function levelRange({ week }: Tracker): Range {
   return { min: week.terms.goal, max: BASELINE.max }
 }
 
 /** Levels that the user is likely to want to continue from. */
-export function levelChoices(ledger: Ledger): LevelChoice[] {
-  const { min, max } = levelRange(ledger)
-  const usage = ledger.week.step?.usage
+export function levelChoices(tracker: Tracker): LevelChoice[] {
+  const { min, max } = levelRange(tracker)
+  const usage = tracker.week.step?.usage
   const candidates = [
-    ['beforeBreak', budgetBeforeBreak(ledger)],
+    ['beforeBreak', budgetBeforeBreak(tracker)],
     ['lastWeek', usage ? Math.round(averageOf(usage)) : null],
-    ['baseline', ledger.profile.terms.baseline],
+    ['baseline', tracker.profile.terms.baseline],
   ] as const
   return candidates.flatMap(([source, level]) => (level !== null && level >= min && level <= max ? [{ source, level }] : []))
 }

@@ -1,14 +1,14 @@
 import type { Usage } from './budget'
 import type { Day } from './day'
-import type { Ledger } from './ledger'
 import type { ProjectedWeek } from './projection'
+import type { Tracker } from './tracker'
 import type { Week } from './week'
 import Big from 'big.js'
 import { usageOf } from './budget'
 import { puffsAvoided } from './day-stat'
-import { todayStat } from './ledger'
 import { priceOfPuffs } from './money'
 import { projectWeeks } from './projection'
+import { todayStat } from './tracker'
 import { budgetOf, weekStartOf } from './week'
 
 export interface WeekResult {
@@ -33,20 +33,20 @@ export interface Savings {
 }
 
 /** The latest `count` weeks, oldest first and ending with the current one. */
-export function recentWeeks(ledger: Ledger, count: number): WeekResult[] {
-  const first = Math.max(1, ledger.week.index - count + 1)
-  return Array.from({ length: ledger.week.index - first + 1 }, (_, position) => ({
-    week: ledger.weekAt(first + position),
-    usage: usageOf(ledger.totalsAt(first + position).days),
+export function recentWeeks(tracker: Tracker, count: number): WeekResult[] {
+  const first = Math.max(1, tracker.week.index - count + 1)
+  return Array.from({ length: tracker.week.index - first + 1 }, (_, position) => ({
+    week: tracker.weekAt(first + position),
+    usage: usageOf(tracker.totalsAt(first + position).days),
   }))
 }
 
-export function outlookOf(ledger: Ledger): Outlook {
+export function outlookOf(tracker: Tracker): Outlook {
   const {
     week,
     profile: { terms, startDay },
-  } = ledger
-  const usage = usageOf(ledger.totalsAt(week.index).days)
+  } = tracker
+  const usage = usageOf(tracker.totalsAt(week.index).days)
   const weeks = projectWeeks({ index: week.index, budget: budgetOf(week) }, terms, usage)
   const dated = (found?: ProjectedWeek): Outlook['goal'] =>
     found ? { index: found.index, day: weekStartOf(found.index, startDay) } : null
@@ -59,16 +59,16 @@ export function outlookOf(ledger: Ledger): Outlook {
 }
 
 /** Null without costs. */
-export function savingsOf(ledger: Ledger): Savings | null {
+export function savingsOf(tracker: Tracker): Savings | null {
   const {
     week,
     profile: { cost, startDay },
     summary,
-  } = ledger
+  } = tracker
   if (!cost)
     return null
-  const avoidedToday = ledger.today < startDay ? 0 : puffsAvoided(todayStat(ledger), week.terms.baseline)
-  const avoidedEarlier = ledger.totalsAt(week.index).days.reduce((sum, day) => sum + puffsAvoided(day, week.terms.baseline), 0)
+  const avoidedToday = tracker.today < startDay ? 0 : puffsAvoided(todayStat(tracker), week.terms.baseline)
+  const avoidedEarlier = tracker.totalsAt(week.index).days.reduce((sum, day) => sum + puffsAvoided(day, week.terms.baseline), 0)
   const today = priceOfPuffs(avoidedToday, cost)
   return { today, week: priceOfPuffs(avoidedEarlier + avoidedToday, cost), total: new Big(summary.saved).plus(today) }
 }

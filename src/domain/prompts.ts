@@ -1,12 +1,12 @@
 import type { Day } from './day'
-import type { Ledger } from './ledger'
+import type { Tracker } from './tracker'
 import { averageOf } from './budget'
 import { DAYS_IN_WEEK } from './day'
 import { hasDayTotal } from './day-log'
-import { budgetFor } from './ledger'
 import { BASELINE } from './limits'
 import { correctedBudget } from './review'
 import { isBreak } from './tally'
+import { budgetFor } from './tracker'
 import { budgetOf } from './week'
 
 const HEAVY_WEEK_RATIO = 1.5
@@ -27,32 +27,32 @@ export interface Prompt {
 /** The last occasion that the user answered, by kind. */
 export type Answered = Partial<Record<PromptKind, string>>
 
-type Finder = (ledger: Ledger) => { occasion: string | number, figure?: number } | null
+type Finder = (tracker: Tracker) => { occasion: string | number, figure?: number } | null
 
-function breakStart({ summary: { tally }, today }: Ledger): Day | null {
+function breakStart({ summary: { tally }, today }: Tracker): Day | null {
   if (isBreak(tally.lastConfirmedDay, today))
     return tally.lastConfirmedDay
   return tally.lastBreak && today - tally.lastBreak.until < DAYS_IN_WEEK ? tally.lastBreak.from : null
 }
 
 /** The budget in force before a break of two weeks or more that has just ended. */
-export function budgetBeforeBreak(ledger: Ledger): number | null {
-  const from = breakStart(ledger)
-  return from === null ? null : budgetFor(ledger, from)
+export function budgetBeforeBreak(tracker: Tracker): number | null {
+  const from = breakStart(tracker)
+  return from === null ? null : budgetFor(tracker, from)
 }
 
 // In order of importance: Today shows one at a time.
 const FINDERS: Record<PromptKind, Finder> = {
   // A flight west can put today one date before the set-up day.
   clock: ({ today, profile }) => (today < profile.startDay - 1 ? { occasion: today } : null),
-  away: (ledger) => {
-    const figure = budgetBeforeBreak(ledger)
-    return figure === null ? null : { occasion: breakStart(ledger)!, figure }
+  away: (tracker) => {
+    const figure = budgetBeforeBreak(tracker)
+    return figure === null ? null : { occasion: breakStart(tracker)!, figure }
   },
   review: ({ week }) => week.step && { occasion: week.index, figure: budgetOf(week) },
-  recalculation: (ledger) => {
-    const figure = correctedBudget(ledger)
-    return figure === null ? null : { occasion: `${ledger.week.index}/${figure}`, figure }
+  recalculation: (tracker) => {
+    const figure = correctedBudget(tracker)
+    return figure === null ? null : { occasion: `${tracker.week.index}/${figure}`, figure }
   },
   baseline: ({ week, profile: { terms } }) => {
     if (week.index !== 2 || !week.step?.usage)
@@ -79,14 +79,14 @@ const PROMPT_KINDS = Object.keys(FINDERS) as PromptKind[]
 /** Choosing a level settles every offer to choose one. */
 export const LEVEL_PROMPTS: PromptKind[] = ['away', 'heavyWeek', 'newBaseline']
 
-export function promptOf(kind: PromptKind, ledger: Ledger): Prompt | null {
-  const found = FINDERS[kind](ledger)
+export function promptOf(kind: PromptKind, tracker: Tracker): Prompt | null {
+  const found = FINDERS[kind](tracker)
   return found && { kind, occasion: String(found.occasion), figure: found.figure ?? 0 }
 }
 
-export function openPrompt(ledger: Ledger, answered: Answered, kinds: readonly PromptKind[] = PROMPT_KINDS): Prompt | null {
+export function openPrompt(tracker: Tracker, answered: Answered, kinds: readonly PromptKind[] = PROMPT_KINDS): Prompt | null {
   for (const kind of kinds) {
-    const prompt = promptOf(kind, ledger)
+    const prompt = promptOf(kind, tracker)
     if (prompt && prompt.occasion !== answered[kind])
       return prompt
   }

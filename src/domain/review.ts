@@ -1,7 +1,7 @@
 import type { Step } from './budget'
 import type { Day } from './day'
 import type { DayStat } from './day-stat'
-import type { Ledger } from './ledger'
+import type { Tracker } from './tracker'
 import type { Week } from './week'
 import { averageOf, usageOf } from './budget'
 import { hasDayTotal } from './day-log'
@@ -40,14 +40,14 @@ function doubtAbout(stat: DayStat, usual: number, isPartDay: boolean): Doubt | n
   return usual >= SMALL_COUNT && stat.total < usual * FAR_BELOW_SHARE ? 'farBelow' : null
 }
 
-export function reviewDays(ledger: Ledger, week: Week): ReviewedDay[] {
-  const stats = ledger.totalsAt(week.index).days
+export function reviewDays(tracker: Tracker, week: Week): ReviewedDay[] {
+  const stats = tracker.totalsAt(week.index).days
   const days = daysOf(week)
   return stats.map((stat, position) => {
     const day = days[position]!
     const budget = budgetOn(week, day)
     const others = stats.filter(other => other !== stat && other.state === 'logged').map(other => other.total)
-    const isPartDay = day === ledger.profile.startDay && !hasDayTotal(ledger.logOn(day))
+    const isPartDay = day === tracker.profile.startDay && !hasDayTotal(tracker.logOn(day))
     return { total: stat.total, state: stat.state, day, budget, doubt: doubtAbout(stat, median(others) ?? budget, isPartDay) }
   })
 }
@@ -59,31 +59,31 @@ export function looksUnderLogged(week: Week, days: readonly DayStat[]): boolean 
   return usage !== null && hasEntries && budgetOf(week) >= SMALL_COUNT && averageOf(usage) <= budgetOf(week) * LOW_WEEK_SHARE
 }
 
-export function hasDoubtsAboutLastWeek(ledger: Ledger): boolean {
-  if (!ledger.week.step?.usage)
+export function hasDoubtsAboutLastWeek(tracker: Tracker): boolean {
+  if (!tracker.week.step?.usage)
     return false
-  const week = ledger.weekAt(ledger.week.index - 1)
-  const days = reviewDays(ledger, week)
+  const week = tracker.weekAt(tracker.week.index - 1)
+  const days = reviewDays(tracker, week)
   return days.some(({ doubt }) => doubt) || looksUnderLogged(week, days)
 }
 
 /** What the rule gives this week from last week as it stands now, with `leftOut` applied. Null in week 1. */
-export function recalculate(ledger: Ledger, leftOut: LeftOut = {}): Step | null {
-  if (ledger.week.index === 1)
+export function recalculate(tracker: Tracker, leftOut: LeftOut = {}): Step | null {
+  if (tracker.week.index === 1)
     return null
-  const previous = ledger.weekAt(ledger.week.index - 1)
-  const stats = ledger.totalsAt(previous.index).days
+  const previous = tracker.weekAt(tracker.week.index - 1)
+  const stats = tracker.totalsAt(previous.index).days
   const days = daysOf(previous).map((day, position) => {
     const choice = leftOut[day]
-    return choice === undefined ? stats[position]! : statOf({ ...ledger.logOn(day), mark: choice ? 'notFullyLogged' : null })
+    return choice === undefined ? stats[position]! : statOf({ ...tracker.logOn(day), mark: choice ? 'notFullyLogged' : null })
   })
-  return stepAfter(previous, days, ledger.week.terms)
+  return stepAfter(previous, days, tracker.week.terms)
 }
 
 /** The budget that corrections to last week would give, if it differs from the one that the rule set. */
-export function correctedBudget(ledger: Ledger): number | null {
-  const step = recalculate(ledger)
-  return step && step.budget !== ledger.week.step?.budget && step.budget !== budgetOf(ledger.week) ? step.budget : null
+export function correctedBudget(tracker: Tracker): number | null {
+  const step = recalculate(tracker)
+  return step && step.budget !== tracker.week.step?.budget && step.budget !== budgetOf(tracker.week) ? step.budget : null
 }
 
 export function isLeftOut({ day, state }: ReviewedDay, leftOut: LeftOut): boolean {

@@ -1,5 +1,5 @@
 import type { Day } from './day'
-import type { Ledger } from './ledger'
+import type { Tracker } from './tracker'
 import { daysFrom } from './day'
 import { puffsByHour } from './day-stat'
 
@@ -17,8 +17,8 @@ export interface TriggerInsights {
 }
 
 /** Over the days from `first` to today. */
-export function insightsOf(ledger: Ledger, first: Day): TriggerInsights {
-  const entries = daysFrom(first, Math.max(0, ledger.today - first + 1)).flatMap(day => ledger.logOn(day).entries)
+export function insightsOf(tracker: Tracker, first: Day): TriggerInsights {
+  const entries = daysFrom(first, Math.max(0, tracker.today - first + 1)).flatMap(day => tracker.logOn(day).entries)
   const byTrigger = new Map<string, number>()
   let puffs = 0
   let untagged = 0

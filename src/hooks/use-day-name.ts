@@ -2,12 +2,12 @@ import type { Day } from '@/domain/day'
 import { useTranslation } from 'react-i18next'
 import { isoDate } from '@/domain/day'
 import { useFormat } from './use-language'
-import { useLedgerPart } from './use-ledger'
+import { useTrackerPart } from './use-tracker'
 
 export function useDayName(): (day: Day) => string {
   const { t } = useTranslation()
   const format = useFormat()
-  const today = useLedgerPart(ledger => ledger.today)
+  const today = useTrackerPart(tracker => tracker.today)
   return (day) => {
     if (day === today || day === today - 1)
       return t(day === today ? 'common.today' : 'common.yesterday')

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { AppState } from 'react-native'
+import { onForeground } from '@/lib/app-state'
 
 /** The time, read again every `intervalMs` and on return to the foreground, since timers stop in the background. */
 export function useNow(intervalMs: number): number {
@@ -7,10 +7,10 @@ export function useNow(intervalMs: number): number {
   useEffect(() => {
     const update = (): void => setNow(Date.now())
     const timer = setInterval(update, intervalMs)
-    const subscription = AppState.addEventListener('change', update)
+    const stop = onForeground(update)
     return () => {
       clearInterval(timer)
-      subscription.remove()
+      stop()
     }
   }, [intervalMs])
   return now

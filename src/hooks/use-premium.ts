@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@/domain/day'
 import { isPremium } from '@/stores/premium-actions'
-import { useSaved } from '@/stores/saved-store'
 import { useNow } from './use-now'
+import { useRecord } from './use-record'
 
 export function useIsPremium(): boolean {
   return isPremium(
-    useSaved(saved => saved.entitlement),
+    useRecord('entitlement'),
     useNow(MINUTE_MS),
   )
 }

@@ -1,5 +1,5 @@
 import { useEffect } from 'react'
-import { AppState } from 'react-native'
+import { onForeground } from '@/lib/app-state'
 import { closeTagWindow, TAG_WINDOW_MS, useLogSession } from '@/stores/log-session'
 import { useScreenReader } from './use-screen-reader'
 
@@ -19,10 +19,10 @@ export function useTagExpiry(): void {
     const closesAt = target.since + TAG_WINDOW_MS
     const timer = setTimeout(closeTagWindow, closesAt - Date.now())
     // Timers stop in the background.
-    const subscription = AppState.addEventListener('change', () => Date.now() >= closesAt && closeTagWindow())
+    const stop = onForeground(() => Date.now() >= closesAt && closeTagWindow())
     return () => {
       clearTimeout(timer)
-      subscription.remove()
+      stop()
     }
   }, [target, hasScreenReader])
 }

@@ -1,6 +1,5 @@
-import { useForm, useFormState, useWatch } from 'react-hook-form'
-
-type Texts = Record<string, string>
+import { useState } from 'react'
+import { shallow } from 'zustand/shallow'
 
 export interface FieldBinding {
   value: string
@@ -15,9 +14,11 @@ export interface TypedForm<Name extends string> {
 
 /** Holds fields exactly as typed. The parsers in `domain/typed-input` say what they mean, or why not. */
 export function useTypedForm<Name extends string>(defaultValues: Record<Name, string>): TypedForm<Name> {
-  const { control, setValue } = useForm<Texts>({ defaultValues })
-  const texts = useWatch({ control }) as Record<Name, string>
-  const { isDirty } = useFormState({ control })
-  const set = (name: string, text: string): void => setValue(name, text, { shouldDirty: true })
-  return { texts, isDirty, field: name => ({ value: texts[name], onChangeText: text => set(name, text) }) }
+  const [first] = useState(defaultValues)
+  const [texts, setTexts] = useState(first)
+  return {
+    texts,
+    isDirty: !shallow(first, texts),
+    field: name => ({ value: texts[name], onChangeText: text => setTexts(current => ({ ...current, [name]: text })) }),
+  }
 }

@@ -1,9 +1,9 @@
 import type { Language } from './languages'
-import de from './de.json'
-import en from './en.json'
-import fr from './fr.json'
-import ko from './ko.json'
-import pl from './pl.json'
+import { de } from './de'
+import { en } from './en'
+import { fr } from './fr'
+import { ko } from './ko'
+import { pl } from './pl'
 
 interface PluralCategories {
   en: 'one' | 'other'

@@ -5,15 +5,15 @@ import { setBackgroundColorAsync } from 'expo-system-ui'
 import { useEffect, useLayoutEffect, useState } from 'react'
 import { useColorScheme } from 'react-native'
 import { LanguageContext } from '@/hooks/use-language'
+import { useRecord } from '@/hooks/use-record'
 import { IsDarkContext } from '@/hooks/use-theme'
 import { applyLanguage, applyTheme } from '@/lib/host'
 import { i18n } from '@/lib/i18n'
 import { phoneLanguage } from '@/lib/region'
-import { useSaved } from '@/stores/saved-store'
 import { DARK, LIGHT } from '@/theme/colors'
 
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
-  const { theme, language: chosen } = useSaved(saved => saved.preferences)
+  const { theme, language: chosen } = useRecord('preferences')
   const [defaultLanguage] = useState(phoneLanguage)
   const language = chosen ?? defaultLanguage
   const phoneScheme = useColorScheme()

@@ -4,13 +4,13 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold'
 import { useFonts } from 'expo-font'
 import { hide } from 'expo-splash-screen'
 import { useEffect } from 'react'
-import { AppState } from 'react-native'
 import { MINUTE_MS } from '@/domain/day'
+import { onBackground, onForeground } from '@/lib/app-state'
 import { onOutsideWrite } from '@/lib/host'
 import { commit } from '@/lib/storage/writer'
 import { clearExports } from '@/stores/data-actions'
-import { useLedgerStore } from '@/stores/ledger-store'
 import { followClock, followOutsideChange, launch, returnToForeground } from '@/stores/lifecycle'
+import { useTrackerStore } from '@/stores/tracker-store'
 
 /** Midnight falls on a whole minute in every zone. */
 function everyMinute(run: () => void): () => void {
@@ -31,14 +31,13 @@ function everyMinute(run: () => void): () => void {
 /** Opens the store and keeps it in step with the clock. True once there is something to draw. */
 export function useLaunch(): boolean {
   const [hasFonts, fontError] = useFonts({ Inter_400Regular, Inter_500Medium, Inter_700Bold })
-  const isOpen = useLedgerStore(state => state.phase !== 'starting')
+  const isOpen = useTrackerStore(state => state.phase !== 'starting')
 
   useEffect(() => {
     launch()
     clearExports().catch(console.warn)
     // Leaving is the last chance for a write that has not succeeded yet.
-    const subscription = AppState.addEventListener('change', state => (state === 'active' ? returnToForeground() : commit()))
-    const stops = [() => subscription.remove(), everyMinute(followClock), onOutsideWrite(followOutsideChange)]
+    const stops = [onBackground(commit), onForeground(returnToForeground), everyMinute(followClock), onOutsideWrite(followOutsideChange)]
     return () => stops.forEach(stop => stop())
   }, [])
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
-import { AppState } from 'react-native'
 import { useLanguage } from '@/hooks/use-language'
+import { onForeground } from '@/lib/app-state'
 import { billing } from '@/lib/billing'
 import { refreshEntitlement } from '@/stores/premium-actions'
 import { refreshReminder } from '@/stores/reminder-store'
@@ -8,8 +8,7 @@ import { refreshReminder } from '@/stores/reminder-store'
 function nowAndOnForeground(refresh: () => Promise<void>): () => void {
   const run = (): void => void refresh().catch(console.warn)
   run()
-  const subscription = AppState.addEventListener('change', state => state === 'active' && run())
-  return () => subscription.remove()
+  return onForeground(run)
 }
 
 /** Keeps premium and the reminder in step with changes made outside the app. */

@@ -1,4 +1,4 @@
-import type { Ledger } from '@/domain/ledger'
+import type { Tracker } from '@/domain/tracker'
 import { csvHeader, csvRows } from '@/domain/csv'
 import { phoneUsesDecimalComma } from '@/lib/region'
 
@@ -7,16 +7,16 @@ const ROWS_PER_SLICE = 5000
 
 /** The whole log as CSV, one part for each day. */
 export async function buildCsv(
-  ledger: Ledger,
+  tracker: Tracker,
   triggerName: (id: string) => string,
   onProgress: (share: number) => void,
 ): Promise<string[]> {
   const delimiter = phoneUsesDecimalComma() ? ';' : ','
-  const days = ledger.storedDays()
+  const days = tracker.storedDays()
   const parts = [csvHeader(delimiter)]
   let rowsInSlice = 0
   for (const [position, day] of days.entries()) {
-    const { entries } = ledger.logOn(day)
+    const { entries } = tracker.logOn(day)
     parts.push(csvRows(entries, triggerName, delimiter))
     rowsInSlice += entries.length
     if (rowsInSlice >= ROWS_PER_SLICE) {

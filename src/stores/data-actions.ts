@@ -4,14 +4,14 @@ import { deleteExportedFiles, shareCsv } from '@/lib/export-file'
 import { reminders } from '@/lib/reminders'
 import { wipeRecords } from '@/lib/storage/records'
 import { buildCsv } from './csv-builder'
-import { ledgerAt } from './ledger-store'
 import { launch } from './lifecycle'
 import { closeSheet } from './sheet-store'
 import { hideToast } from './toast-store'
+import { trackerAt } from './tracker-store'
 
 export async function exportCsv(triggerName: (id: string) => string, onProgress: (share: number) => void): Promise<void> {
-  const ledger = ledgerAt(now())
-  await shareCsv(`puffs-${isoDate(ledger.today)}.csv`, await buildCsv(ledger, triggerName, onProgress))
+  const tracker = trackerAt(now())
+  await shareCsv(`puffs-${isoDate(tracker.today)}.csv`, await buildCsv(tracker, triggerName, onProgress))
 }
 
 /** A shared file may still be read after the share sheet closes, so it waits for the next launch. */

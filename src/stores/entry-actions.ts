@@ -1,4 +1,4 @@
-import type { Changes } from './ledger-store'
+import type { Changes } from './tracker-store'
 import type { Problem } from '@/domain/checked'
 import type { Day, Moment, WallTime } from '@/domain/day'
 import type { DayLog, DayMark, Entry } from '@/domain/day-log'
@@ -6,8 +6,8 @@ import { dayOf, momentAt, wallStamp, wallTimeOf } from '@/domain/day'
 import { addEntry, checkEntryCount, checkEntryTime, earliestLoggableDay, putEntry, removeEntries } from '@/domain/day-log'
 import { momentHere, now, offsetAt } from '@/lib/clock'
 import { logOn } from './books'
-import { apply, ledgerAt } from './ledger-store'
 import { forgetAdditionsOn } from './log-session'
+import { apply, trackerAt } from './tracker-store'
 
 export interface EntryEdit {
   count: number
@@ -16,7 +16,7 @@ export interface EntryEdit {
 }
 
 function saveLogs(logs: NonNullable<Changes['logs']>): void {
-  apply(ledgerAt(now()), { logs })
+  apply(trackerAt(now()), { logs })
   forgetAdditionsOn(logs.map(([day]) => day))
 }
 

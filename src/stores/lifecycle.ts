@@ -9,11 +9,11 @@ import { phoneCurrency } from '@/lib/region'
 import { KEYS, storedWeeks } from '@/lib/storage/keys'
 import { openRecords, read, reloadRecords, write } from '@/lib/storage/records'
 import { commit } from '@/lib/storage/writer'
-import { ledgerAt, openLedger, publish, useLedgerStore } from './ledger-store'
 import { resetLogSession } from './log-session'
 import { clearFreshMilestones } from './milestone-store'
 import { startPlan } from './rollover'
 import { loadSaved } from './saved-store'
+import { openTracker, publish, trackerAt, useTrackerStore } from './tracker-store'
 
 /** Every week holds its terms and its date, which is enough to carry on if the profile is damaged. */
 function profileFromWeeks(): Profile | undefined {
@@ -40,7 +40,7 @@ function answersWith(terms: Terms): Answers {
 }
 
 function openApp(profile: Profile): void {
-  openLedger(profile, now(), { isAppOpen: true })
+  openTracker(profile, now(), { isAppOpen: true })
 }
 
 export function launch(): void {
@@ -48,27 +48,27 @@ export function launch(): void {
   resetLogSession()
   clearFreshMilestones()
   if (!openRecords())
-    return useLedgerStore.setState({ phase: 'newerFormat', ledger: null })
+    return useTrackerStore.setState({ phase: 'newerFormat', tracker: null })
   loadSaved()
   const profile = read(KEYS.profile) ?? profileFromWeeks()
   if (profile)
     return openApp(profile)
   commit()
-  useLedgerStore.setState({ phase: 'onboarding', ledger: null })
+  useTrackerStore.setState({ phase: 'onboarding', tracker: null })
 }
 
 export function returnToForeground(): void {
   refreshZone()
-  const { ledger } = useLedgerStore.getState()
-  if (ledger)
-    openApp(ledger.profile)
+  const { tracker } = useTrackerStore.getState()
+  if (tracker)
+    openApp(tracker.profile)
 }
 
 /** Rolls the day over if it has ended with the app open. That is not an app open. */
 export function followClock(): void {
   refreshZone()
-  if (useLedgerStore.getState().ledger)
-    ledgerAt(now())
+  if (useTrackerStore.getState().tracker)
+    trackerAt(now())
 }
 
 /** Shows what another browser tab saved, so that the next tap here does not write over it. */
@@ -84,7 +84,7 @@ export function followOutsideChange(): void {
 
 export function finishOnboarding(answers: Answers): void {
   const moment = now()
-  openLedger(startPlan(answers, moment), moment)
+  openTracker(startPlan(answers, moment), moment)
 }
 
 /** For a plan that was set up while the clock was ahead. Entries stay where they are. */
@@ -92,5 +92,5 @@ export function restartPlanToday(): void {
   const moment = now()
   // A date such as 1970 cannot be the right one, and starting from it would throw the real plan away.
   if (isRealDay(dayOf(moment)))
-    openLedger(startPlan(ledgerAt(moment).profile, moment), moment)
+    openTracker(startPlan(trackerAt(moment).profile, moment), moment)
 }

@@ -1,7 +1,7 @@
 import type { Problem } from '@/domain/checked'
 import type { Day, WallTime } from '@/domain/day'
 import type { DayLog, DayMark, Entry } from '@/domain/day-log'
-import type { Ledger } from '@/domain/ledger'
+import type { Tracker } from '@/domain/tracker'
 import { dayOf } from '@/domain/day'
 import {
   addEntry,
@@ -16,8 +16,8 @@ import {
   takeBackLast,
 } from '@/domain/day-log'
 import { momentHere, now } from '@/lib/clock'
-import { apply, ledgerAt } from './ledger-store'
 import { useLogSession } from './log-session'
+import { apply, trackerAt } from './tracker-store'
 
 const NOON = 12 * 60
 
@@ -39,9 +39,9 @@ export interface Undone {
   mark: DayMark | null
 }
 
-function saveAddition(ledger: Ledger, day: Day, log: DayLog, tappedAt: number | null): void {
-  const before = ledger.logOn(day)
-  apply(ledger, { logs: [[day, log]] })
+function saveAddition(tracker: Tracker, day: Day, log: DayLog, tappedAt: number | null): void {
+  const before = tracker.logOn(day)
+  apply(tracker, { logs: [[day, log]] })
   const { additions } = useLogSession.getState()
   const added
     = puffsIn(log.entries) > puffsIn(before.entries) ? [{ day, clearedMark: before.mark === log.mark ? null : before.mark }] : []
@@ -55,10 +55,10 @@ function saveAddition(ledger: Ledger, day: Day, log: DayLog, tappedAt: number | 
 /** Logs one puff, and has saved it when it returns. Gives today's new total. */
 export function logPuff(): number {
   const moment = now()
-  const ledger = ledgerAt(moment)
+  const tracker = trackerAt(moment)
   const { previousTap } = useLogSession.getState()
-  const log = addTap(ledger.todayLog, moment, previousTap?.day === ledger.today ? previousTap.at : null)
-  saveAddition(ledger, ledger.today, log, moment.at)
+  const log = addTap(tracker.todayLog, moment, previousTap?.day === tracker.today ? previousTap.at : null)
+  saveAddition(tracker, tracker.today, log, moment.at)
   return puffsIn(log.entries)
 }
 
@@ -67,47 +67,47 @@ export function logSeveral({ count, time, triggerId }: BulkLog): Problem | undef
   if (countProblem)
     return countProblem
   const moment = now()
-  const ledger = ledgerAt(moment)
-  const { value: when, problem } = checkEntryTime(time ? momentHere(time) : moment, moment, earliestLoggableDay(ledger.today))
+  const tracker = trackerAt(moment)
+  const { value: when, problem } = checkEntryTime(time ? momentHere(time) : moment, moment, earliestLoggableDay(tracker.today))
   if (when) {
     const day = dayOf(when)
-    saveAddition(ledger, day, addEntry(ledger.logOn(day), { ...when, count, triggerId, kind: 'bulk' }, moment.at), null)
+    saveAddition(tracker, day, addEntry(tracker.logOn(day), { ...when, count, triggerId, kind: 'bulk' }, moment.at), null)
   }
   return problem
 }
 
 export function setDayTotal(day: Day, total: number): Problem | undefined {
   const moment = now()
-  const ledger = ledgerAt(moment)
+  const tracker = trackerAt(moment)
   const when = checkEntryTime(
-    day === ledger.today ? moment : momentHere({ day, minute: NOON }),
+    day === tracker.today ? moment : momentHere({ day, minute: NOON }),
     moment,
-    earliestLoggableDay(ledger.today),
+    earliestLoggableDay(tracker.today),
   )
   if (when.problem)
     return when.problem
-  const { value: log, problem } = setTotal(ledger.logOn(day), total, when.value, moment.at)
+  const { value: log, problem } = setTotal(tracker.logOn(day), total, when.value, moment.at)
   if (log)
-    saveAddition(ledger, day, log, null)
+    saveAddition(tracker, day, log, null)
   return problem
 }
 
 export function markDay(day: Day, mark: DayMark | null): void {
-  const ledger = ledgerAt(now())
-  apply(ledger, { logs: [[day, setMark(ledger.logOn(day), mark)]] })
+  const tracker = trackerAt(now())
+  apply(tracker, { logs: [[day, setMark(tracker.logOn(day), mark)]] })
 }
 
 /** Takes back the last tap, bulk log or day total. Null if there is none. */
 export function undoLast(): Undone | null {
   const moment = now()
-  const ledger = ledgerAt(moment)
+  const tracker = trackerAt(moment)
   const { additions } = useLogSession.getState()
-  const { day, clearedMark } = additions.at(-1) ?? { day: ledger.today, clearedMark: null }
-  const before = ledger.logOn(day)
+  const { day, clearedMark } = additions.at(-1) ?? { day: tracker.today, clearedMark: null }
+  const before = tracker.logOn(day)
   if (before.entries.length === 0)
     return null
   const after = takeBackLast(before, moment.at)
-  apply(ledger, { logs: [[day, setMark(after, after.mark ?? clearedMark)]] })
+  apply(tracker, { logs: [[day, setMark(after, after.mark ?? clearedMark)]] })
   useLogSession.setState({ additions: additions.slice(0, -1), previousTap: null, tagTarget: null })
   const kept = new Set(after.entries.map(entry => entry.id))
   const total = puffsIn(after.entries)

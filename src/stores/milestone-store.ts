@@ -1,6 +1,6 @@
 import type { Day } from '@/domain/day'
-import type { Summary } from '@/domain/ledger'
 import type { Measures, Milestone } from '@/domain/milestones'
+import type { Summary } from '@/domain/tracker'
 import Big from 'big.js'
 import { create } from 'zustand'
 import { newlyEarned } from '@/domain/milestones'

@@ -1,10 +1,10 @@
 import type { Terms } from '@/domain/budget'
 import type { Day } from '@/domain/day'
 import type { DayLog } from '@/domain/day-log'
-import type { Ledger } from '@/domain/ledger'
 import type { CostDetails, Profile } from '@/domain/profile'
 import type { PromptKind } from '@/domain/prompts'
 import type { LeftOut } from '@/domain/review'
+import type { Tracker } from '@/domain/tracker'
 import { setMark } from '@/domain/day-log'
 import { withCost } from '@/domain/profile'
 import { LEVEL_PROMPTS, promptOf } from '@/domain/prompts'
@@ -12,22 +12,22 @@ import { recalculate } from '@/domain/review'
 import { withLevel } from '@/domain/week'
 import { now } from '@/lib/clock'
 import { commit } from '@/lib/storage/writer'
-import { apply, ledgerAt } from './ledger-store'
 import { stageSaved, useSaved } from './saved-store'
+import { apply, trackerAt } from './tracker-store'
 
-function stageAnswers(ledger: Ledger, kinds: readonly PromptKind[]): void {
-  const occasions = kinds.flatMap(kind => promptOf(kind, ledger) ?? []).map(({ kind, occasion }) => [kind, occasion])
+function stageAnswers(tracker: Tracker, kinds: readonly PromptKind[]): void {
+  const occasions = kinds.flatMap(kind => promptOf(kind, tracker) ?? []).map(({ kind, occasion }) => [kind, occasion])
   stageSaved('answered', { ...useSaved.getState().answered, ...Object.fromEntries(occasions) })
 }
 
 export function dismissPrompt(kind: PromptKind): void {
-  stageAnswers(ledgerAt(now()), [kind])
+  stageAnswers(trackerAt(now()), [kind])
   commit()
 }
 
-function changeProfile(change: (ledger: Ledger) => Profile): void {
-  const ledger = ledgerAt(now())
-  apply(ledger, { profile: change(ledger) })
+function changeProfile(change: (tracker: Tracker) => Profile): void {
+  const tracker = trackerAt(now())
+  apply(tracker, { profile: change(tracker) })
 }
 
 /** Takes effect when the next week is planned. */
@@ -35,8 +35,8 @@ export function changeTerms(changes: Partial<Terms>): void {
   changeProfile(({ profile }) => ({ ...profile, terms: { ...profile.terms, ...changes } }))
 }
 
-export function changeCosts({ cost, ...details }: CostDetails): void {
-  changeProfile(({ profile, week }) => ({ ...withCost(profile, cost, week.index), ...details }))
+export function changeCosts({ cost, ...details }: CostDetails, { correctsEarlierWeeks = false } = {}): void {
+  changeProfile(({ profile, week }) => ({ ...withCost(profile, cost, correctsEarlierWeeks ? 1 : week.index), ...details }))
 }
 
 export function saveReminderTime(reminderTime: string | null): void {
@@ -45,20 +45,20 @@ export function saveReminderTime(reminderTime: string | null): void {
 
 /** "Continue from here": sets this week's budget from today on. */
 export function chooseLevel(level: number): void {
-  const ledger = ledgerAt(now())
-  stageAnswers(ledger, LEVEL_PROMPTS)
-  apply(ledger, { week: withLevel(ledger.week, level, ledger.summary.day) })
+  const tracker = trackerAt(now())
+  stageAnswers(tracker, LEVEL_PROMPTS)
+  apply(tracker, { week: withLevel(tracker.week, level, tracker.summary.day) })
 }
 
 /** Saves which of last week's days are left out, and takes the budget that follows from today on. */
 export function takeRecalculation(leftOut: LeftOut = {}): void {
-  const ledger = ledgerAt(now())
-  const step = recalculate(ledger, leftOut)
+  const tracker = trackerAt(now())
+  const step = recalculate(tracker, leftOut)
   if (!step)
     return
   const logs = Object.entries(leftOut).map(([key, isLeftOut]): [Day, DayLog] => {
     const day = Number(key) as Day
-    return [day, setMark(ledger.logOn(day), isLeftOut ? 'notFullyLogged' : null)]
+    return [day, setMark(tracker.logOn(day), isLeftOut ? 'notFullyLogged' : null)]
   })
-  apply(ledger, { logs, week: { ...withLevel(ledger.week, step.budget, ledger.summary.day), step } })
+  apply(tracker, { logs, week: { ...withLevel(tracker.week, step.budget, tracker.summary.day), step } })
 }

@@ -1,8 +1,8 @@
 import { create } from 'zustand'
 import { i18n } from '@/lib/i18n'
 import { reminders } from '@/lib/reminders'
-import { useLedgerStore } from './ledger-store'
 import { saveReminderTime } from './plan-actions'
+import { useTrackerStore } from './tracker-store'
 
 export const DEFAULT_REMINDER_TIME = '20:00'
 
@@ -34,7 +34,7 @@ export async function refreshReminder(): Promise<void> {
   useReminderStatus.setState(({ isRefused }) => ({
     isRefused: permission === 'denied' || (isRefused && permission !== 'granted'),
   }))
-  const time = useLedgerStore.getState().ledger?.profile.reminderTime
+  const time = useTrackerStore.getState().tracker?.profile.reminderTime
   if (time) {
     await (permission === 'granted' ? schedule(time) : setReminder(null))
   }

@@ -1,7 +1,7 @@
 import type { Day, Moment } from '@/domain/day'
-import type { Summary } from '@/domain/ledger'
 import type { ClockReading, PlanClock } from '@/domain/plan-clock'
 import type { Answers, Profile } from '@/domain/profile'
+import type { Summary } from '@/domain/tracker'
 import { dayOf } from '@/domain/day'
 import { readClock, startClock, withWeekPlanned } from '@/domain/plan-clock'
 import { createProfile, withCost } from '@/domain/profile'

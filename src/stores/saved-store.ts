@@ -12,7 +12,7 @@ import { read, write } from '@/lib/storage/records'
 import { commit } from '@/lib/storage/writer'
 
 /** The small records, which are held in memory whole. */
-interface Saved {
+export interface Saved {
   preferences: Preferences
   triggers: Trigger[]
   earned: Earned
@@ -51,12 +51,4 @@ export function stageSaved<Name extends keyof Saved>(name: Name, value: Saved[Na
 export function save<Name extends keyof Saved>(name: Name, value: Saved[Name]): void {
   stageSaved(name, value)
   commit()
-}
-
-export function setPreferences(changes: Partial<Preferences>): void {
-  save('preferences', { ...useSaved.getState().preferences, ...changes })
-}
-
-export function setContact(contact: Contact | null): void {
-  save('contact', contact)
 }

@@ -4,18 +4,18 @@ import { tagEntries } from '@/domain/day-log'
 import { runAround } from '@/domain/runs'
 import { now } from '@/lib/clock'
 import { logOn } from './books'
-import { apply, ledgerAt } from './ledger-store'
 import { extendTagWindow, useLogSession } from './log-session'
+import { apply, trackerAt } from './tracker-store'
 
 export function tag(day: Day, entries: readonly Entry[], triggerId: string | null): void {
   const moment = now()
-  const ledger = ledgerAt(moment)
-  apply(ledger, {
+  const tracker = trackerAt(moment)
+  apply(tracker, {
     logs: [
       [
         day,
         tagEntries(
-          ledger.logOn(day),
+          tracker.logOn(day),
           entries.map(entry => entry.id),
           triggerId,
           moment.at,

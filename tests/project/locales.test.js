@@ -11,7 +11,7 @@ import { LANGUAGES } from '@/locales/languages'
 import { resources } from '@/locales/resources'
 
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: false }] }))
-jest.mock('@/hooks/use-ledger', () => ({ useLedgerPart: select => select({ profile: { currency: 'EUR' } }) }))
+jest.mock('@/hooks/use-tracker', () => ({ useTrackerPart: select => select({ profile: { currency: 'EUR' } }) }))
 
 const PLURAL_SUFFIX = /_(?:zero|one|two|few|many|other)$/
 const BLAME = {

@@ -5,7 +5,6 @@ import {
   bulk,
   earned,
   entriesOn,
-  ledger,
   live,
   openOn,
   POD,
@@ -15,6 +14,7 @@ import {
   setUp,
   START,
   totalOn,
+  tracker,
   wall,
 } from '../support/phone'
 
@@ -27,7 +27,7 @@ function edit(day, changes) {
   })
 }
 const setPrice = unitPrice => app.changeCosts({ cost: unitPrice && { ...POD, unitPrice }, currency: 'USD', deviceType: 'pod' })
-const money = () => Object.fromEntries(Object.entries(savingsOf(ledger())).map(([name, amount]) => [name, amount.toFixed(2)]))
+const money = () => Object.fromEntries(Object.entries(savingsOf(tracker())).map(([name, amount]) => [name, amount.toFixed(2)]))
 
 describe('edits', () => {
   beforeEach(() => {
@@ -105,7 +105,7 @@ describe('savings', () => {
   it('are hidden without prices, and the first prices cover earlier weeks', () => {
     setUp({ cost: null })
     live(0, repeat(100, 9))
-    expect(savingsOf(ledger())).toBeNull()
+    expect(savingsOf(tracker())).toBeNull()
     setPrice('5')
     expect(money().total).toBe('225.00')
     expect(earned()).toContain('saved-100')

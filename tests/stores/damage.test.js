@@ -5,7 +5,6 @@ import {
   app,
   budgets,
   health,
-  ledger,
   live,
   phone,
   plan,
@@ -16,11 +15,12 @@ import {
   START,
   tap,
   totalOn,
+  tracker,
 } from '../support/phone'
 
 const TOTALS = [180, null, 180, null, null, null, null, 150, null, null, null, null, null, null, 120, 60]
 const craving = { startedAt: 1, intensityStart: 5, intensityEnd: 2, outcome: 'passed', usedContact: true }
-const phase = () => app.useLedgerStore.getState().phase
+const phase = () => app.useTrackerStore.getState().phase
 
 function damage(...keys) {
   keys.forEach(key => phone.values.set(key, '{"cut":'))
@@ -43,7 +43,7 @@ it.each(['{"cut":', '[{"shape":"wrong"}]'])('opens, says so, keeps the value and
     restart(new Map(sound).set(key, text))
     // Old keys are read only when a screen needs them.
     const shown = TOTALS.map((_, day) => totalOn(day))
-    recentWeeks(ledger(), 3)
+    recentWeeks(tracker(), 3)
     app.saveCraving(craving)
     expect({
       key,
@@ -89,14 +89,14 @@ it('keeps each damaged copy of a key, and goes on logging', () => {
 
 it('carries on from the weeks when the profile is damaged', () => {
   damage('profile', 'week/3', 'plan-clock', 'summary')
-  expect([phase(), ledger().profile.startDay, budgets()]).toEqual(['tracking', START, [200, 162, 135]])
+  expect([phase(), tracker().profile.startDay, budgets()]).toEqual(['tracking', START, [200, 162, 135]])
 })
 
 it('keeps the log in History when nothing is left of the plan', () => {
-  const { profile } = ledger()
+  const { profile } = tracker()
   damage('profile', 'week/1', 'week/2', 'week/3')
   app.finishOnboarding(profile)
-  expect(historyDays(ledger()).map(day => totalOn(day - START))).toEqual([60, 120, 150, 180, 180])
+  expect(historyDays(tracker()).map(day => totalOn(day - START))).toEqual([60, 120, 150, 180, 180])
 })
 
 it('rebuilds an old week with its own budget and baseline, not with the terms of today', () => {
@@ -138,8 +138,8 @@ describe('a newer format', () => {
 })
 
 describe('deleting all data', () => {
-  it('is not undone by a screen that still holds the old ledger', () => {
-    const old = ledger()
+  it('is not undone by a screen that still holds the old tracker', () => {
+    const old = tracker()
     app.wipeRecords()
     app.launch()
     recentWeeks(old, 3)

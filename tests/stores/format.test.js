@@ -6,7 +6,6 @@ import {
   earned,
   entriesOn,
   health,
-  ledger,
   openOn,
   phone,
   plan,
@@ -16,6 +15,7 @@ import {
   setClock,
   START,
   totalOn,
+  tracker,
   wall,
 } from '../support/phone'
 
@@ -27,15 +27,15 @@ it('opens a store of format 1 whole, and carries on from it', () => {
   const { triggers, ...saved } = app.useSaved.getState()
 
   expect(repeat(0, 10).map((_, day) => totalOn(day))).toEqual([180, 180, 0, 0, 450, 180, 30, 100, 0, 19])
-  expect([6, 8].map(day => ledger().logOn(START + day).mark)).toEqual(['notFullyLogged', 'noPuffs'])
+  expect([6, 8].map(day => tracker().logOn(START + day).mark)).toEqual(['notFullyLogged', 'noPuffs'])
   expect(entriesOn(9).map(entry => [wallTimeOf(entry), entry.kind, entry.count, entry.triggerId])).toEqual([
     [wall(9, '07:00'), 'bulk', 15, 'coffee'],
     [wall(9, '09:00'), 'tap', 1, null],
     [wall(9, '09:00'), 'tap', 3, triggers.at(-1).id],
   ])
-  expect([1, 2].map(index => ledger().weekAt(index).budgets)).toEqual([repeat(200), [122, 122, ...repeat(150, 5)]])
+  expect([1, 2].map(index => tracker().weekAt(index).budgets)).toEqual([repeat(200), [122, 122, ...repeat(150, 5)]])
   expect(progress()).toEqual({ days: 6, saved: 215 })
-  expect(ledger().profile).toMatchObject({ startDay: START, terms: { goal: 20 }, currency: 'PLN', reminderTime: '20:00' })
+  expect(tracker().profile).toMatchObject({ startDay: START, terms: { goal: 20 }, currency: 'PLN', reminderTime: '20:00' })
   expect(triggers.slice(-3)).toMatchObject([{ id: 'social', archived: true }, { id: 'other' }, { name: 'Złość 커피' }])
   expect(saved).toMatchObject({
     preferences: { language: 'pl', theme: 'dark' },

@@ -3,7 +3,6 @@ import {
   bulk,
   entriesOn,
   health,
-  ledger,
   live,
   phone,
   POD,
@@ -14,6 +13,7 @@ import {
   START,
   tap,
   totalOn,
+  tracker,
   traffic,
   wall,
 } from '../support/phone'
@@ -74,14 +74,14 @@ describe.each(Object.entries(ACTIONS))('%s', (_, action) => {
   it('is kept in memory, and saved by the retry, whichever write fails', () => {
     const start = new Map(phone.values)
     const { writes } = traffic(action)
-    const [done, { summary, todayLog }] = [stored(), ledger()]
+    const [done, { summary, todayLog }] = [stored(), tracker()]
     const time = Date.now()
     writes.forEach((_, failing) => {
       jest.setSystemTime(time)
       restart(start)
       Object.assign(phone, { writes: [], isFailing: position => position === failing })
       action()
-      expect([health().hasUnsaved, ledger().summary, ledger().todayLog]).toEqual([true, summary, todayLog])
+      expect([health().hasUnsaved, tracker().summary, tracker().todayLog]).toEqual([true, summary, todayLog])
       jest.advanceTimersByTime(2000)
       expect([health().hasUnsaved, stored()]).toEqual([false, done])
     })
@@ -94,7 +94,7 @@ it('finishes catching up after a kill at any write', () => {
 })
 
 it('finishes set-up after a kill at any write', () => {
-  const { profile } = ledger()
+  const { profile } = tracker()
   restart([])
   expectKillsToChangeNothing(() => app.finishOnboarding(profile))
 })
@@ -127,15 +127,15 @@ it('keeps days of logging through a disk that stays full', () => {
   phone.isFailing = () => false
   jest.advanceTimersByTime(2000)
   restart()
-  expect([totalOn(NOW + 1), totalOn(NOW + 7), ledger().week.index]).toEqual([100, 105, 4])
+  expect([totalOn(NOW + 1), totalOn(NOW + 7), tracker().week.index]).toEqual([100, 105, 4])
 })
 
 it('works the totals out again when the journal of a half-done change is damaged', () => {
   const disks = disksDuring(ACTIONS['a day total'])
-  const { summary } = ledger()
+  const { summary } = tracker()
   const halfDone = disks[1].set('journal', '[["log/')
   for (const disk of disksDuring(() => restart(halfDone))) {
     restart(disk)
-    expect([totalOn(13), ledger().summary, phone.values.get('set-aside/journal/1')]).toEqual([600, summary, '[["log/'])
+    expect([totalOn(13), tracker().summary, phone.values.get('set-aside/journal/1')]).toEqual([600, summary, '[["log/'])
   }
 })

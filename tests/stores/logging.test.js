@@ -3,7 +3,6 @@ import {
   bulk,
   earned,
   entriesOn,
-  ledger,
   live,
   openOn,
   phone,
@@ -14,13 +13,14 @@ import {
   START,
   tap,
   totalOn,
+  tracker,
   wait,
   wall,
 } from '../support/phone'
 
 const counts = day => entriesOn(day).map(({ count }) => count)
 const tags = day => entriesOn(day).map(({ triggerId }) => triggerId)
-const markOn = day => ledger().logOn(START + day).mark
+const markOn = day => tracker().logOn(START + day).mark
 
 beforeEach(() => setUp())
 
@@ -209,7 +209,7 @@ describe('tags', () => {
     phone.decimalSeparator = ','
     restart()
     const nameOf = wanted => app.useSaved.getState().triggers.find(trigger => trigger.id === wanted).name
-    const parts = await app.buildCsv(ledger(), nameOf, () => {})
+    const parts = await app.buildCsv(tracker(), nameOf, () => {})
     expect(parts.join('')).toBe('\uFEFFdate;time;count;trigger\r\n2027-01-04;08:00;3;"Car"\r\n2027-01-05;09:00;7;\r\n')
   })
 })

@@ -2,7 +2,6 @@ import {
   app,
   bulk,
   entriesOn,
-  ledger,
   phone,
   progress,
   restart,
@@ -12,6 +11,7 @@ import {
   tap,
   TERMS,
   totalOn,
+  tracker,
   wait,
   wall,
 } from '../support/phone'
@@ -141,7 +141,7 @@ it.each([1, 2, 3, 4, 5, 6])('totals, budgets and money agree with the oracle thr
       step,
       name,
       totals: days.map(totalOn),
-      budgets: weeks.map((_, position) => ledger().weekAt(position + 1).budgets),
+      budgets: weeks.map((_, position) => tracker().weekAt(position + 1).budgets),
       ...progress(),
     }).toEqual({
       step,

@@ -6,7 +6,6 @@ import {
   app,
   budgets,
   earned,
-  ledger,
   live,
   openOn,
   plan,
@@ -17,9 +16,10 @@ import {
   setUp,
   START,
   tap,
+  tracker,
 } from '../support/phone'
 
-const prompt = kinds => openPrompt(ledger(), app.useSaved.getState().answered, kinds)
+const prompt = kinds => openPrompt(tracker(), app.useSaved.getState().answered, kinds)
 
 beforeEach(() => setUp())
 
@@ -30,7 +30,7 @@ describe('closing weeks', () => {
     expect(plan()).toEqual({ week: 1, budget: 200 })
     live(7, [...repeat(170), ...repeat(150), 0])
     expect(budgets()).toEqual([200, 162, 153, 150])
-    expect(ledger().week.step.isHold).toBe(true)
+    expect(tracker().week.step.isHold).toBe(true)
     expect(earned()).toEqual(expect.arrayContaining(['loggedWeeks-1', 'fullWeeks-1', 'holdWeeks-1', 'bestCutPct-25']))
   })
 
@@ -42,7 +42,7 @@ describe('closing weeks', () => {
         setClock(day)
         app.followClock()
       }
-      return [budgets(), ledger().summary, earned().sort()]
+      return [budgets(), tracker().summary, earned().sort()]
     }
     const atOnce = catchUp([56])
     expect(atOnce[0]).toEqual([200, 162, 144, 144, 130, 117, 105, 105, 95])
@@ -67,8 +67,8 @@ describe('closing weeks', () => {
   it('takes up new terms next week, and previews them until then', () => {
     live(0, repeat(180))
     app.changeTerms({ baseline: 300, goal: 100, pacePct: 15, holdEvery: 3 })
-    expect(ledger().week).toMatchObject({ budgets: repeat(200), terms: { baseline: 200, goal: 0 } })
-    expect(outlookOf(ledger())).toMatchObject({ followsLog: true, nextHold: { index: 3 }, goal: { index: 7, day: START + 42 } })
+    expect(tracker().week).toMatchObject({ budgets: repeat(200), terms: { baseline: 200, goal: 0 } })
+    expect(outlookOf(tracker())).toMatchObject({ followsLog: true, nextHold: { index: 3 }, goal: { index: 7, day: START + 42 } })
     openOn(7)
     expect(plan().budget).toBe(153)
   })
@@ -77,23 +77,23 @@ describe('closing weeks', () => {
 describe('the review', () => {
   it('points out the days that look incomplete', () => {
     live(0, [120, 180, 0, 40, null, 190, 170, 0])
-    const doubts = reviewDays(ledger(), ledger().weekAt(1)).map(({ doubt }) => doubt)
+    const doubts = reviewDays(tracker(), tracker().weekAt(1)).map(({ doubt }) => doubt)
     expect(doubts).toEqual(['partDay', null, 'openedOnly', 'farBelow', null, null, null])
   })
 
   it('notices a whole week logged by half', () => {
     live(0, [...repeat(100), ...repeat(88), 0])
-    expect([1, 2].map(index => looksUnderLogged(ledger().weekAt(index), ledger().totalsAt(index).days))).toEqual([true, false])
+    expect([1, 2].map(index => looksUnderLogged(tracker().weekAt(index), tracker().totalsAt(index).days))).toEqual([true, false])
   })
 
   it('previews leaving a day out, and applies it from today when taken', () => {
     live(0, [...repeat(180, 6), 0, 150, 150])
     const leftOut = { [START + 6]: true }
-    expect([recalculate(ledger(), leftOut).budget, plan().budget]).toEqual([162, 139])
+    expect([recalculate(tracker(), leftOut).budget, plan().budget]).toEqual([162, 139])
     app.takeRecalculation(leftOut)
     restart()
-    expect(ledger().week.budgets).toEqual([139, ...repeat(162, 6)])
-    expect(ledger().logOn(START + 6).mark).toBe('notFullyLogged')
+    expect(tracker().week.budgets).toEqual([139, ...repeat(162, 6)])
+    expect(tracker().logOn(START + 6).mark).toBe('notFullyLogged')
     expect(prompt(['recalculation'])).toBeNull()
   })
 
@@ -117,7 +117,7 @@ describe('continue from here', () => {
     live(0, [...repeat(180), 250, 250, 0])
     const before = [progress(), earned()]
     app.chooseLevel(300)
-    expect(ledger().week.budgets).toEqual([162, 162, ...repeat(300, 5)])
+    expect(tracker().week.budgets).toEqual([162, 162, ...repeat(300, 5)])
     expect([progress(), earned()]).toEqual(before)
     live(9, repeat(250, 6))
     expect([plan().budget, progress().days]).toEqual([225, 12])
@@ -126,10 +126,10 @@ describe('continue from here', () => {
   it('is offered after two weeks away, with the last budget used', () => {
     live(0, [...repeat(180), 150])
     openOn(21)
-    expect(promptOf('away', ledger())).toBeNull()
+    expect(promptOf('away', tracker())).toBeNull()
     openOn(22)
     expect(prompt()).toMatchObject({ kind: 'away', figure: 162 })
-    expect(levelChoices(ledger())).toContainEqual({ source: 'beforeBreak', level: 162 })
+    expect(levelChoices(tracker())).toContainEqual({ source: 'beforeBreak', level: 162 })
     app.chooseLevel(162)
     live(22, [150, 150])
     expect(prompt(['away'])).toBeNull()

@@ -1,9 +1,9 @@
 import { openPrompt } from '@/domain/prompts'
 import { reviewDays } from '@/domain/review'
-import { app, budgets, earned, ledger, live, openOn, plan, progress, restart, seeded, setUp, START } from '../support/phone'
+import { app, budgets, earned, live, openOn, plan, progress, restart, seeded, setUp, START, tracker } from '../support/phone'
 
 const DAYS = 546
-const offer = kind => openPrompt(ledger(), app.useSaved.getState().answered, [kind])
+const offer = kind => openPrompt(tracker(), app.useSaved.getState().answered, [kind])
 
 function vape(day, total) {
   live(day, [total])
@@ -50,7 +50,7 @@ it('a forgetful user who leaves out the days that the review doubts tapers no fa
       return
     openOn(day)
     if (offer('review')) {
-      const doubted = reviewDays(ledger(), ledger().weekAt(plan().week - 1)).filter(({ doubt }) => doubt)
+      const doubted = reviewDays(tracker(), tracker().weekAt(plan().week - 1)).filter(({ doubt }) => doubt)
       app.takeRecalculation(Object.fromEntries(doubted.map(({ day: date }) => [date, true])))
       app.dismissPrompt('review')
       allowLeftOutDays()

@@ -5,7 +5,6 @@ import {
   bulk,
   entriesOn,
   flyTo,
-  ledger,
   live,
   openOn,
   phone,
@@ -18,6 +17,7 @@ import {
   START,
   tap,
   totalOn,
+  tracker,
   wait,
   wall,
 } from '../support/phone'
@@ -35,7 +35,7 @@ describe('midnight with the app open', () => {
   it('closes the day and week, without counting as an app open', () => {
     wait(60_000)
     app.followClock()
-    expect([ledger().today, plan(), progress().days]).toEqual([START + 7, { week: 2, budget: 162 }, 7])
+    expect([tracker().today, plan(), progress().days]).toEqual([START + 7, { week: 2, budget: 162 }, 7])
     openOn(8)
     expect(progress().days).toBe(7)
   })
@@ -101,7 +101,7 @@ describe('flights', () => {
     live(0, [...repeat(180), 5])
     app.chooseLevel(170)
     flyTo('Pacific/Honolulu', 7)
-    expect([ledger().today, plan().week]).toEqual([START + 6, 1])
+    expect([tracker().today, plan().week]).toEqual([START + 6, 1])
     bulk(70)
     restart()
     openOn(7)

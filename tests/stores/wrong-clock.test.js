@@ -5,7 +5,6 @@ import {
   app,
   budgets,
   entriesOn,
-  ledger,
   live,
   openOn,
   phone,
@@ -19,12 +18,13 @@ import {
   START,
   tap,
   totalOn,
+  tracker,
   wall,
 } from '../support/phone'
 
 const IN_1970 = -START
 const NOW = 73
-const prompt = kinds => openPrompt(ledger(), app.useSaved.getState().answered, kinds)
+const prompt = kinds => openPrompt(tracker(), app.useSaved.getState().answered, kinds)
 
 /** Ten and a half weeks with a gap each third day, a chosen level and a change of pace, which no replay could guess. */
 function liveUntilNow() {
@@ -71,7 +71,7 @@ describe('once a wrong clock is corrected', () => {
     for (const day of wrongDays) {
       setClock(day, '11:00')
       restart()
-      expect(outlookOf(ledger()).weeks.length).toBeGreaterThan(0)
+      expect(outlookOf(tracker()).weeks.length).toBeGreaterThan(0)
     }
     expect(liveOn()).toEqual(expected)
   })
@@ -80,17 +80,17 @@ describe('once a wrong clock is corrected', () => {
     openOn(day)
     tap()
     openOn(NOW, '18:00')
-    expect(historyDays(ledger())).toContain(START + day)
+    expect(historyDays(tracker())).toContain(START + day)
     app.editEntry(entriesOn(day)[0], { count: 1, time: wall(NOW, '12:00'), triggerId: null })
     expect([totalOn(day), totalOn(NOW)]).toEqual([0, 151])
   })
 
   it('a price entered two years ahead applies from the real week', () => {
-    const { total, week } = savingsOf(ledger())
+    const { total, week } = savingsOf(tracker())
     openOn(NOW + 730)
     app.changeCosts({ cost: { ...POD, unitPrice: '10' }, currency: 'USD', deviceType: 'pod' })
     openOn(NOW, '18:00')
-    expect(savingsOf(ledger()).total.toFixed()).toBe(total.plus(week).toFixed())
+    expect(savingsOf(tracker()).total.toFixed()).toBe(total.plus(week).toFixed())
   })
 
   it('the plan has survived a request to start again in 1970', () => {
@@ -123,7 +123,7 @@ describe('set-up under a wrong clock', () => {
     tap(3)
     setClock(0)
     app[action]()
-    expect([plan(), ledger().profile.startDay, totalOn(IN_1970)]).toEqual([{ week: 1, budget: 200 }, START, 3])
+    expect([plan(), tracker().profile.startDay, totalOn(IN_1970)]).toEqual([{ week: 1, budget: 200 }, START, 3])
   })
 
   it('that is ahead offers to start from today, with its reviews still to come', () => {

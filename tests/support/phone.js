@@ -9,13 +9,14 @@ export const POD = { unitPrice: '5', puffsPerUnit: 20 }
 
 const STORES = [
   'lifecycle',
-  'ledger-store',
+  'tracker-store',
   'log-actions',
   'log-session',
   'tag-actions',
   'entry-actions',
   'plan-actions',
   'saved-store',
+  'settings-actions',
   'milestone-store',
   'craving-actions',
   'trigger-actions',
@@ -130,8 +131,8 @@ export function setUp({ day = 0, zone = 'UTC', cost = POD, ...terms } = {}) {
   })
 }
 
-export function ledger() {
-  return app.useLedgerStore.getState().ledger
+export function tracker() {
+  return app.useTrackerStore.getState().tracker
 }
 
 export function tap(times = 1, gapMs = 1000) {
@@ -161,7 +162,7 @@ export function repeat(value, length = 7) {
 }
 
 export function entriesOn(day) {
-  return ledger().logOn(START + day).entries
+  return tracker().logOn(START + day).entries
 }
 
 export function totalOn(day) {
@@ -173,18 +174,18 @@ export function today() {
 }
 
 export function plan() {
-  const { week } = ledger()
+  const { week } = tracker()
   return { week: week.index, budget: week.budgets[6] }
 }
 
 /** The level at which each week so far ended. */
 export function budgets() {
-  return Array.from({ length: plan().week }, (_, position) => ledger().weekAt(position + 1).budgets[6])
+  return Array.from({ length: plan().week }, (_, position) => tracker().weekAt(position + 1).budgets[6])
 }
 
 /** The figures over finished days. */
 export function progress() {
-  const { tally, saved } = ledger().summary
+  const { tally, saved } = tracker().summary
   return { days: tally.progressDays, saved: Number(saved) }
 }
 

@@ -2,17 +2,17 @@ import type { ReactNode } from 'react'
 import { Stack } from 'expo-router'
 import { SheetHost } from '@/components/shell/sheet-host'
 import { usePhoneServices } from '@/providers/use-phone-services'
-import { useLedgerStore } from '@/stores/ledger-store'
+import { useTrackerStore } from '@/stores/tracker-store'
 
 // A screen opened by a link still has the tabs behind it.
 export const unstable_settings = { anchor: '(tabs)' }
 
 export default function AppLayout(): ReactNode {
   usePhoneServices()
-  // After Delete all data, the screens must go before they read a ledger that is gone.
-  const hasLedger = useLedgerStore(state => state.ledger !== null)
+  // After Delete all data, the screens must go before they read a tracker that is gone.
+  const hasTracker = useTrackerStore(state => state.tracker !== null)
   return (
-    hasLedger && (
+    hasTracker && (
       <SheetHost>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />

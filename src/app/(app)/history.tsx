@@ -12,22 +12,22 @@ import { Button, IconButton } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { BackHeader, PageFrame } from '@/components/ui/page'
 import { historyDays } from '@/domain/history'
-import { useLedger } from '@/hooks/use-ledger'
 import { usePrompt } from '@/hooks/use-prompt'
+import { useTracker } from '@/hooks/use-tracker'
 import { openSheet } from '@/stores/sheet-store'
 
 const PROMPTS = ['recalculation'] as const
 
 export default function History(): ReactNode {
   const { t } = useTranslation()
-  const ledger = useLedger()
+  const tracker = useTracker()
   const prompt = usePrompt(PROMPTS)
   const [jumpedTo, setJumpedTo] = useState<Day | null>(null)
-  const allDays = historyDays(ledger)
+  const allDays = historyDays(tracker)
   const days = jumpedTo === null ? allDays : allDays.filter(day => day <= jumpedTo)
-  const range = { min: allDays.at(-1) ?? ledger.today, max: allDays[0] ?? ledger.today }
-  const isEmpty = allDays.length <= 1 && ledger.todayLog.entries.length === 0
-  const jump = (): void => openSheet(<JumpSheet shown={jumpedTo ?? ledger.today} days={range} onJump={setJumpedTo} />)
+  const range = { min: allDays.at(-1) ?? tracker.today, max: allDays[0] ?? tracker.today }
+  const isEmpty = allDays.length <= 1 && tracker.todayLog.entries.length === 0
+  const jump = (): void => openSheet(<JumpSheet shown={jumpedTo ?? tracker.today} days={range} onJump={setJumpedTo} />)
 
   const footer = [
     prompt && <PromptCard key="prompt" prompt={prompt} />,
@@ -47,7 +47,7 @@ export default function History(): ReactNode {
     >
       <HistoryList
         key={jumpedTo}
-        ledger={ledger}
+        tracker={tracker}
         days={days}
         footer={
           isEmpty && (

@@ -6,21 +6,21 @@ import { ComingWeeks, PastWeeks } from '@/components/plan/week-lists'
 import { WeeklyBars } from '@/components/plan/weekly-bars'
 import { BackHeader, Page } from '@/components/ui/page'
 import { outlookOf } from '@/domain/outlook'
-import { useLedger } from '@/hooks/use-ledger'
+import { useTracker } from '@/hooks/use-tracker'
 
 export default function Plan(): ReactNode {
   const { t } = useTranslation()
-  const ledger = useLedger()
-  const outlook = outlookOf(ledger)
+  const tracker = useTracker()
+  const outlook = outlookOf(tracker)
   return (
     <Page header={<BackHeader title={t('plan.title')} />}>
-      <ThisWeek week={ledger.week} />
-      <OutlookCard ledger={ledger} outlook={outlook} />
-      {outlook.goal && <ComingWeeks weeks={outlook.weeks} startDay={ledger.profile.startDay} />}
-      {ledger.week.index > 1 && (
+      <ThisWeek week={tracker.week} />
+      <OutlookCard tracker={tracker} outlook={outlook} />
+      {outlook.goal && <ComingWeeks weeks={outlook.weeks} startDay={tracker.profile.startDay} />}
+      {tracker.week.index > 1 && (
         <>
-          <WeeklyBars ledger={ledger} />
-          <PastWeeks ledger={ledger} />
+          <WeeklyBars tracker={tracker} />
+          <PastWeeks tracker={tracker} />
         </>
       )}
     </Page>

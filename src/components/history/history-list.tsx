@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import type { Day } from '@/domain/day'
-import type { Ledger } from '@/domain/ledger'
+import type { Tracker } from '@/domain/tracker'
 import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -16,10 +16,10 @@ const NO_ANCHOR = { disabled: true }
 
 const styles = StyleSheet.create({ frame: { ...COLUMN, flex: 1 }, content: { paddingHorizontal: SPACE.lg, paddingBottom: 96 } })
 
-export function HistoryList({ ledger, days, footer }: { ledger: Ledger, days: Day[], footer: ReactNode }): ReactNode {
+export function HistoryList({ tracker, days, footer }: { tracker: Tracker, days: Day[], footer: ReactNode }): ReactNode {
   const [wanted, setWanted] = useState(PAGE_ROWS)
   const [folded, setFolded] = useState<Day[]>([])
-  const rows = historyPage(ledger, days, folded, wanted)
+  const rows = historyPage(tracker, days, folded, wanted)
   const toggle = (day: Day): void => setFolded(now => (now.includes(day) ? now.filter(other => other !== day) : [...now, day]))
 
   return (

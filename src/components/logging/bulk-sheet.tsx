@@ -11,7 +11,7 @@ import { earliestLoggableDay } from '@/domain/day-log'
 import { ENTRY_COUNT } from '@/domain/limits'
 import { parseWhole } from '@/domain/typed-input'
 import { useDayName } from '@/hooks/use-day-name'
-import { useLedgerPart } from '@/hooks/use-ledger'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { useTypedForm } from '@/hooks/use-typed-form'
 import { now } from '@/lib/clock'
 import { logSeveral } from '@/stores/log-actions'
@@ -23,7 +23,7 @@ import { CountField, TriggerField, WhenField } from './entry-fields'
 export function BulkSheet(): ReactNode {
   const { t } = useTranslation()
   const dayName = useDayName()
-  const today = useLedgerPart(ledger => ledger.today)
+  const today = useTrackerPart(tracker => tracker.today)
   const form = useTypedForm({ count: '10' })
   const [openedAt] = useState(() => wallTimeOf(now()))
   const [time, setTime] = useState<WallTime | null>(null)

@@ -7,7 +7,7 @@ import { List } from '@/components/ui/list'
 import { Sheet } from '@/components/ui/sheet'
 import { DAY_MARKS, earliestLoggableDay } from '@/domain/day-log'
 import { useDayName } from '@/hooks/use-day-name'
-import { useLedgerPart } from '@/hooks/use-ledger'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { markDay } from '@/stores/log-actions'
 import { openSheet } from '@/stores/sheet-store'
 import { DayTotalSheet } from './day-total-sheet'
@@ -15,8 +15,8 @@ import { DayTotalSheet } from './day-total-sheet'
 export function DaySheet({ day }: { day: Day }): ReactNode {
   const { t } = useTranslation()
   const dayName = useDayName()
-  const today = useLedgerPart(ledger => ledger.today)
-  const log = useLedgerPart(ledger => ledger.logOn(day))
+  const today = useTrackerPart(tracker => tracker.today)
+  const log = useTrackerPart(tracker => tracker.logOn(day))
   const marks = DAY_MARKS.filter(mark => mark !== 'noPuffs' || log.entries.length === 0)
 
   return (

@@ -11,7 +11,7 @@ import { earliestLoggableDay, puffsIn } from '@/domain/day-log'
 import { DAY_TOTAL } from '@/domain/limits'
 import { parseWhole } from '@/domain/typed-input'
 import { useDayName } from '@/hooks/use-day-name'
-import { useLedgerPart } from '@/hooks/use-ledger'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { useTypedForm } from '@/hooks/use-typed-form'
 import { setDayTotal } from '@/stores/log-actions'
 import { showToast } from '@/stores/toast-store'
@@ -20,8 +20,8 @@ export function DayTotalSheet({ day: firstDay }: { day: Day }): ReactNode {
   const { t } = useTranslation()
   const dayName = useDayName()
   const [day, setDay] = useState(firstDay)
-  const today = useLedgerPart(ledger => ledger.today)
-  const logged = useLedgerPart(ledger => puffsIn(ledger.logOn(day).entries))
+  const today = useTrackerPart(tracker => tracker.today)
+  const logged = useTrackerPart(tracker => puffsIn(tracker.logOn(day).entries))
   const form = useTypedForm({ total: '' })
   const total = parseWhole(form.texts.total, DAY_TOTAL)
 

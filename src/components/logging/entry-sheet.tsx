@@ -7,7 +7,7 @@ import { FormSheet } from '@/components/ui/form-sheet'
 import { dayOf, wallTimeOf } from '@/domain/day'
 import { ENTRY_COUNT } from '@/domain/limits'
 import { parseWhole } from '@/domain/typed-input'
-import { useLedgerPart } from '@/hooks/use-ledger'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { useTypedForm } from '@/hooks/use-typed-form'
 import { deleteEntry, earliestDayFor, editEntry, restoreEntries } from '@/stores/entry-actions'
 import { closeSheet } from '@/stores/sheet-store'
@@ -16,7 +16,7 @@ import { CountField, TriggerField, WhenField } from './entry-fields'
 
 export function EntrySheet({ entry }: { entry: Entry }): ReactNode {
   const { t } = useTranslation()
-  const today = useLedgerPart(ledger => ledger.today)
+  const today = useTrackerPart(tracker => tracker.today)
   const form = useTypedForm({ count: String(entry.count) })
   const [time, setTime] = useState(() => wallTimeOf(entry))
   const [triggerId, setTriggerId] = useState(entry.triggerId)

@@ -8,15 +8,15 @@ import { TextField } from '@/components/ui/text-field'
 import { levelChoices, levelRange } from '@/domain/level'
 import { parseWhole } from '@/domain/typed-input'
 import { budgetOf } from '@/domain/week'
-import { useLedgerPart } from '@/hooks/use-ledger'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { useTypedForm } from '@/hooks/use-typed-form'
 import { chooseLevel } from '@/stores/plan-actions'
 
 export function LevelSheet(): ReactNode {
   const { t } = useTranslation()
-  const ledger = useLedgerPart(whole => whole)
-  const range = levelRange(ledger)
-  const form = useTypedForm({ level: String(Math.min(range.max, budgetOf(ledger.week))) })
+  const tracker = useTrackerPart(whole => whole)
+  const range = levelRange(tracker)
+  const form = useTypedForm({ level: String(Math.min(range.max, budgetOf(tracker.week))) })
   const level = parseWhole(form.texts.level, range)
 
   return (
@@ -33,7 +33,7 @@ export function LevelSheet(): ReactNode {
         {...form.field('level')}
       />
       <Row wrap>
-        {levelChoices(ledger).map(choice => (
+        {levelChoices(tracker).map(choice => (
           <Chip
             key={choice.source}
             label={t(`level.${choice.source}`, { level: choice.level })}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import type { Ledger } from '@/domain/ledger'
 import type { Outlook } from '@/domain/outlook'
+import type { Tracker } from '@/domain/tracker'
 import { useTranslation } from 'react-i18next'
 import { shallow } from 'zustand/shallow'
 import { Card } from '@/components/ui/card'
@@ -11,13 +11,13 @@ import { useFormat } from '@/hooks/use-language'
 import { TaperChart } from './taper-chart'
 
 export function OutlookCard({
-  ledger: {
+  tracker: {
     week,
     profile: { terms },
   },
   outlook,
 }: {
-  ledger: Ledger
+  tracker: Tracker
   outlook: Outlook
 }): ReactNode {
   const { t } = useTranslation()

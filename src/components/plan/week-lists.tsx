@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import type { Day } from '@/domain/day'
-import type { Ledger } from '@/domain/ledger'
 import type { ProjectedWeek } from '@/domain/projection'
+import type { Tracker } from '@/domain/tracker'
 import { router } from 'expo-router'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { useState } from 'react'
@@ -46,11 +46,11 @@ export function ComingWeeks({ weeks, startDay }: { weeks: ProjectedWeek[], start
   return <GrowingList title={t('plan.coming')} length={weeks.length} rows={rows} />
 }
 
-export function PastWeeks({ ledger }: { ledger: Ledger }): ReactNode {
+export function PastWeeks({ tracker }: { tracker: Tracker }): ReactNode {
   const { t } = useTranslation()
   const usageText = useUsageText()
   const rows = (count: number): ReactNode =>
-    recentWeeks(ledger, count + 1)
+    recentWeeks(tracker, count + 1)
       .slice(0, -1)
       .reverse()
       .map((result) => {
@@ -64,5 +64,5 @@ export function PastWeeks({ ledger }: { ledger: Ledger }): ReactNode {
           />
         )
       })
-  return <GrowingList title={t('plan.past')} length={ledger.week.index - 1} rows={rows} />
+  return <GrowingList title={t('plan.past')} length={tracker.week.index - 1} rows={rows} />
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import type { Step } from '@/domain/budget'
-import type { Ledger } from '@/domain/ledger'
 import type { LeftOut } from '@/domain/review'
+import type { Tracker } from '@/domain/tracker'
 import type { Week } from '@/domain/week'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -32,15 +32,15 @@ function Preview({ step, week, onTake }: { step: Step, week: Week, onTake: () =>
 }
 
 /** A closed week, and how it set the next. Only last week can still change a budget. */
-export function WeekReview({ ledger, index }: { ledger: Ledger, index: number }): ReactNode {
+export function WeekReview({ tracker, index }: { tracker: Tracker, index: number }): ReactNode {
   const { t } = useTranslation()
   const stepText = useStepText()
   const [leftOut, setLeftOut] = useState<LeftOut>({})
-  const week = ledger.weekAt(index)
-  const following = ledger.weekAt(index + 1)
-  const days = reviewDays(ledger, week)
-  const canCorrect = following.index === ledger.week.index && days.some(({ state }) => state !== 'unknown')
-  const hasCorrection = canCorrect && (Object.keys(leftOut).length > 0 || correctedBudget(ledger) !== null)
+  const week = tracker.weekAt(index)
+  const following = tracker.weekAt(index + 1)
+  const days = reviewDays(tracker, week)
+  const canCorrect = following.index === tracker.week.index && days.some(({ state }) => state !== 'unknown')
+  const hasCorrection = canCorrect && (Object.keys(leftOut).length > 0 || correctedBudget(tracker) !== null)
   const choose = (choices: LeftOut): void => setLeftOut(withLeftOut(days, { ...leftOut, ...choices }))
 
   const take = (): void => {
@@ -54,7 +54,7 @@ export function WeekReview({ ledger, index }: { ledger: Ledger, index: number })
       footer={
         hasCorrection
           ? (
-              <Preview step={recalculate(ledger, leftOut)!} week={following} onTake={take} />
+              <Preview step={recalculate(tracker, leftOut)!} week={following} onTake={take} />
             )
           : (
               <Button label={t('common.done')} onPress={goBack} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import type { Ledger } from '@/domain/ledger'
+import type { Tracker } from '@/domain/tracker'
 import { useTranslation } from 'react-i18next'
 import { BarChart } from '@/components/ui/bar-chart'
 import { Card } from '@/components/ui/card'
@@ -11,10 +11,10 @@ import { useUsageText } from '@/hooks/use-usage-text'
 
 const WEEKS_SHOWN = 7
 
-export function WeeklyBars({ ledger }: { ledger: Ledger }): ReactNode {
+export function WeeklyBars({ tracker }: { tracker: Tracker }): ReactNode {
   const { t } = useTranslation()
   const usageText = useUsageText()
-  const results = recentWeeks(ledger, WEEKS_SHOWN)
+  const results = recentWeeks(tracker, WEEKS_SHOWN)
   const bars = results.map(({ week, usage }) => ({
     key: week.index,
     value: usage && averageOf(usage),

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import type { Ledger } from '@/domain/ledger'
+import type { Tracker } from '@/domain/tracker'
 import Award from 'lucide-react-native/icons/award'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
@@ -7,15 +7,15 @@ import { Feature } from '@/components/ui/feature'
 import { Meter } from '@/components/ui/figures'
 import { nextMilestone } from '@/domain/milestones'
 import { useMilestoneText } from '@/hooks/use-milestone-text'
+import { useRecord } from '@/hooks/use-record'
 import { measuresOfSummary } from '@/stores/milestone-store'
-import { useSaved } from '@/stores/saved-store'
 
-export function NextMilestone({ ledger }: { ledger: Ledger }): ReactNode {
+export function NextMilestone({ tracker }: { tracker: Tracker }): ReactNode {
   const { t } = useTranslation()
   const textOf = useMilestoneText()
-  const earned = useSaved(saved => saved.earned)
-  const { saved, ...measures } = measuresOfSummary(ledger.summary)
-  const next = nextMilestone(earned, { logs: 0, ...measures, ...(ledger.profile.cost && { saved }) })
+  const earned = useRecord('earned')
+  const { saved, ...measures } = measuresOfSummary(tracker.summary)
+  const next = nextMilestone(earned, { logs: 0, ...measures, ...(tracker.profile.cost && { saved }) })
   if (!next)
     return null
   const { title, condition } = textOf(next.milestone)

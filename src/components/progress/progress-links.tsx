@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import type { Ledger } from '@/domain/ledger'
+import type { Tracker } from '@/domain/tracker'
 import { router } from 'expo-router'
 import ListIcon from 'lucide-react-native/icons/list'
 import Tag from 'lucide-react-native/icons/tag'
@@ -9,10 +9,10 @@ import { List, ListRow } from '@/components/ui/list'
 import { insightsOf } from '@/domain/trigger-insights'
 import { useTriggerName } from '@/hooks/use-trigger-name'
 
-export function ProgressLinks({ ledger }: { ledger: Ledger }): ReactNode {
+export function ProgressLinks({ tracker }: { tracker: Tracker }): ReactNode {
   const { t } = useTranslation()
   const nameOf = useTriggerName()
-  const [top] = insightsOf(ledger, ledger.week.startDay).shares
+  const [top] = insightsOf(tracker, tracker.week.startDay).shares
   const topText = top ? `${nameOf(top.triggerId)} (${t('common.puffs', { count: top.puffs })})` : t('progress.noTopTrigger')
   return (
     <List>

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react'
-import type { Ledger } from '@/domain/ledger'
+import type { Tracker } from '@/domain/tracker'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
 import { Tile, Tiles } from '@/components/ui/figures'
 import { savingsOf } from '@/domain/outlook'
 import { useFormat } from '@/hooks/use-language'
 
-export function SavingsCard({ ledger }: { ledger: Ledger }): ReactNode {
+export function SavingsCard({ tracker }: { tracker: Tracker }): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
-  const savings = savingsOf(ledger)
-  const { currency } = ledger.profile
+  const savings = savingsOf(tracker)
+  const { currency } = tracker.profile
   return (
     savings && (
       <Card title={t('progress.money')}>

@@ -11,8 +11,9 @@ import { Segments } from '@/components/ui/segments'
 import { Sheet } from '@/components/ui/sheet'
 import { useLanguage } from '@/hooks/use-language'
 import { useIsPremium } from '@/hooks/use-premium'
+import { useRecord } from '@/hooks/use-record'
 import { LANGUAGE_NAMES, LANGUAGES } from '@/locales/languages'
-import { setPreferences, useSaved } from '@/stores/saved-store'
+import { setPreferences } from '@/stores/settings-actions'
 import { closeSheet, openSheet } from '@/stores/sheet-store'
 import { THEME_CHOICES } from '@/theme/choices'
 
@@ -45,7 +46,7 @@ export function AppSettings(): ReactNode {
   const { t } = useTranslation()
   const language = useLanguage()
   const isPremium = useIsPremium()
-  const theme = useSaved(saved => saved.preferences.theme)
+  const theme = useRecord('preferences').theme
   return (
     <>
       <List title={t('settings.app')}>

@@ -6,8 +6,9 @@ import { FormSheet } from '@/components/ui/form-sheet'
 import { TextField } from '@/components/ui/text-field'
 import { MAX_CONTACT_NAME } from '@/domain/limits'
 import { parseName, parsePhone } from '@/domain/typed-input'
+import { useRecord } from '@/hooks/use-record'
 import { useTypedForm } from '@/hooks/use-typed-form'
-import { setContact, useSaved } from '@/stores/saved-store'
+import { setContact } from '@/stores/settings-actions'
 import { closeSheet } from '@/stores/sheet-store'
 
 function remove(): void {
@@ -17,7 +18,7 @@ function remove(): void {
 
 export function ContactSheet(): ReactNode {
   const { t } = useTranslation()
-  const contact = useSaved(saved => saved.contact)
+  const contact = useRecord('contact')
   const form = useTypedForm({ name: contact?.name ?? '', phone: contact?.phone ?? '' })
   const name = parseName(form.texts.name, MAX_CONTACT_NAME)
   const phone = parsePhone(form.texts.phone)

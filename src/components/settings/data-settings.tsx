@@ -19,12 +19,12 @@ function DeleteSheet(): ReactNode {
   const { t } = useTranslation()
   const attempt = useAttempt()
   return (
-    <Sheet title={t('settings.delete')}>
-      <Copy>{t('settings.deleteBody')}</Copy>
+    <Sheet title={t('data.delete')}>
+      <Copy>{t('data.deleteBody')}</Copy>
       <Button
         testID="delete-confirm"
         look="danger"
-        label={t('settings.deleteConfirm')}
+        label={t('data.deleteConfirm')}
         onPress={() => attempt(deleteAllData())}
       />
       <Button label={t('common.cancel')} onPress={closeSheet} />
@@ -50,17 +50,17 @@ export function DataSettings(): ReactNode {
 
   const idleText = isPremium ? undefined : t('common.premium')
   return (
-    <List title={t('settings.data')}>
+    <List title={t('data.title')}>
       <ListRow
         icon={Download}
-        label={t('settings.export')}
-        value={exported === null ? idleText : t('settings.exporting', { share: format.percent(exported) })}
+        label={t('data.export')}
+        value={exported === null ? idleText : t('data.exporting', { share: format.percent(exported) })}
         onPress={exported === null ? startExport : undefined}
       />
       <ListRow
         icon={Trash}
         tone="danger"
-        label={t('settings.delete')}
+        label={t('data.delete')}
         onPress={exported === null ? () => openSheet(<DeleteSheet />) : undefined}
       />
     </List>

@@ -14,7 +14,7 @@ import { FormSheet } from '@/components/ui/form-sheet'
 import { List, ListRow } from '@/components/ui/list'
 import { useCostForm } from '@/hooks/use-cost-form'
 import { useFormat } from '@/hooks/use-language'
-import { useLedgerPart } from '@/hooks/use-ledger'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { changeCosts } from '@/stores/plan-actions'
 import { openSheet } from '@/stores/sheet-store'
 import { BaselineSheet, GoalSheet, HoldSheet, PaceSheet } from './terms-sheets'
@@ -29,7 +29,7 @@ interface TermRow {
 
 function CostSheet(): ReactNode {
   const { t } = useTranslation()
-  const form = useCostForm(useLedgerPart(ledger => ledger.profile))
+  const form = useCostForm(useTrackerPart(tracker => tracker.profile))
   return (
     <FormSheet title={t('settings.costs')} isDirty={form.isDirty} value={form.value} onSave={changeCosts}>
       <CostFields form={form} />
@@ -43,8 +43,8 @@ function CostSheet(): ReactNode {
 export function PlanSettings(): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
-  const { terms, cost, currency } = useLedgerPart(ledger => ledger.profile)
-  const inForce = useLedgerPart(ledger => ledger.week.terms)
+  const { terms, cost, currency } = useTrackerPart(tracker => tracker.profile)
+  const inForce = useTrackerPart(tracker => tracker.week.terms)
   const perDay = (budget: number): string => t('common.perDay', { budget })
   const rows: TermRow[] = [
     { term: 'baseline', icon: Flag, label: t('settings.baseline'), show: perDay, Editor: BaselineSheet },

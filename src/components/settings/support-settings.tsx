@@ -13,10 +13,10 @@ import { List, ListRow } from '@/components/ui/list'
 import { minuteFromClockText } from '@/domain/day'
 import { useAttempt } from '@/hooks/use-attempt'
 import { useFormat } from '@/hooks/use-language'
-import { useLedgerPart } from '@/hooks/use-ledger'
+import { useRecord } from '@/hooks/use-record'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { openPhoneSettings } from '@/lib/links'
 import { DEFAULT_REMINDER_TIME, setReminder, useReminderStatus } from '@/stores/reminder-store'
-import { useSaved } from '@/stores/saved-store'
 import { closeSheet, openSheet } from '@/stores/sheet-store'
 import { ContactSheet } from './contact-sheet'
 
@@ -44,8 +44,8 @@ export function SupportSettings(): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
   const attempt = useAttempt()
-  const contact = useSaved(saved => saved.contact)
-  const time = useLedgerPart(ledger => ledger.profile.reminderTime)
+  const contact = useRecord('contact')
+  const time = useTrackerPart(tracker => tracker.profile.reminderTime)
   const isRefused = useReminderStatus(status => status.isRefused)
   return (
     <List title={t('settings.support')}>

@@ -16,8 +16,8 @@ import { TextField } from '@/components/ui/text-field'
 import { FREE_HOLD_INTERVAL, HOLD_INTERVALS, PACE_PCT } from '@/domain/limits'
 import { parseBaseline, parseGoal, parseWhole } from '@/domain/typed-input'
 import { budgetOf } from '@/domain/week'
-import { useLedgerPart } from '@/hooks/use-ledger'
 import { useIsPremium } from '@/hooks/use-premium'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { useTypedForm } from '@/hooks/use-typed-form'
 import { changeTerms } from '@/stores/plan-actions'
 import { closeSheet } from '@/stores/sheet-store'
@@ -72,8 +72,8 @@ export function GoalSheet({ terms }: { terms: Terms }): ReactNode {
 export function PaceSheet({ terms }: { terms: Terms }): ReactNode {
   const { t } = useTranslation()
   const isPremium = useIsPremium()
-  const week = useLedgerPart(ledger => ledger.week)
-  const startDay = useLedgerPart(ledger => ledger.profile.startDay)
+  const week = useTrackerPart(tracker => tracker.week)
+  const startDay = useTrackerPart(tracker => tracker.profile.startDay)
   const form = useTypedForm({ pace: String(terms.pacePct) })
   const pace = parseWhole(form.texts.pace.replace(/%\s*$/, ''), PACE_PCT)
   return (

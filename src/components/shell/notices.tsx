@@ -8,9 +8,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useMilestoneText } from '@/hooks/use-milestone-text'
 import { useScreenReader } from '@/hooks/use-screen-reader'
 import { useStorageHealth } from '@/lib/storage/health'
-import { useLedgerStore } from '@/stores/ledger-store'
 import { clearFreshMilestones, useFreshMilestones } from '@/stores/milestone-store'
 import { hideToast, useToast } from '@/stores/toast-store'
+import { useTrackerStore } from '@/stores/tracker-store'
 import { COLUMN, SPACE } from '@/theme/metrics'
 import { NoticePill } from './notice-pill'
 
@@ -70,7 +70,7 @@ export function Notices(): ReactNode {
   const { t } = useTranslation()
   const { top, bottom } = useSafeAreaInsets()
   const { hasUnsaved, foundDamage } = useStorageHealth()
-  const isTracking = useLedgerStore(state => state.phase === 'tracking')
+  const isTracking = useTrackerStore(state => state.phase === 'tracking')
   // These two screens keep their controls at the bottom.
   const isOnTop = ['/today', '/sos'].includes(usePathname())
   return (

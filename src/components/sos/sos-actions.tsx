@@ -8,9 +8,9 @@ import { useTranslation } from 'react-i18next'
 import { ContactSheet } from '@/components/settings/contact-sheet'
 import { Button } from '@/components/ui/button'
 import { Column } from '@/components/ui/layout'
+import { useRecord } from '@/hooks/use-record'
 import { callNumber, canCall, textNumber } from '@/lib/links'
 import { logPuff } from '@/stores/log-actions'
-import { useSaved } from '@/stores/saved-store'
 import { openSheet } from '@/stores/sheet-store'
 import { showToast } from '@/stores/toast-store'
 
@@ -21,7 +21,7 @@ interface SosActionsProps {
 
 export function SosActions({ record, onDone }: SosActionsProps): ReactNode {
   const { t } = useTranslation()
-  const contact = useSaved(saved => saved.contact)
+  const contact = useRecord('contact')
   const [hasDialler, setHasDialler] = useState<boolean>()
   const [isOver, setIsOver] = useState(false)
   useEffect(() => void canCall().then(setHasDialler), [])

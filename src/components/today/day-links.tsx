@@ -5,13 +5,13 @@ import ListIcon from 'lucide-react-native/icons/list'
 import { useTranslation } from 'react-i18next'
 import { DaySheet } from '@/components/logging/day-sheet'
 import { List, ListRow } from '@/components/ui/list'
-import { useLedgerPart } from '@/hooks/use-ledger'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { openSheet } from '@/stores/sheet-store'
 
 export function DayLinks(): ReactNode {
   const { t } = useTranslation()
-  const today = useLedgerPart(ledger => ledger.today)
-  const mark = useLedgerPart(ledger => ledger.todayLog.mark)
+  const today = useTrackerPart(tracker => tracker.today)
+  const mark = useTrackerPart(tracker => tracker.todayLog.mark)
   return (
     <List>
       <ListRow

@@ -11,7 +11,7 @@ import { dayOf, wallTimeOf } from '@/domain/day'
 import { puffsIn } from '@/domain/day-log'
 import { latestRuns, triggersIn } from '@/domain/runs'
 import { useFormat } from '@/hooks/use-language'
-import { useLedgerPart } from '@/hooks/use-ledger'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { useTriggerName } from '@/hooks/use-trigger-name'
 import { closeSheet, openSheet } from '@/stores/sheet-store'
 import { tag } from '@/stores/tag-actions'
@@ -57,7 +57,7 @@ const RunRow = memo(
 export function LatestRuns(): ReactNode {
   const { t } = useTranslation()
   const runs = latestRuns(
-    useLedgerPart(ledger => ledger.todayLog.entries),
+    useTrackerPart(tracker => tracker.todayLog.entries),
     RUNS_SHOWN,
   )
   return (

@@ -5,8 +5,8 @@ import { Copy } from '@/components/ui/copy'
 import { wallTimeOf } from '@/domain/day'
 import { puffsIn } from '@/domain/day-log'
 import { lastPuffAt, minutesSince, usualBy } from '@/domain/pacing'
-import { useLedgerPart } from '@/hooks/use-ledger'
 import { useNow } from '@/hooks/use-now'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { offsetAt } from '@/lib/clock'
 
 const REFRESH_MS = 20_000
@@ -30,8 +30,8 @@ function comparisonText(t: TFunction, total: number, usual: number): string {
 export function PacingLine(): ReactNode {
   const { t } = useTranslation()
   const now = useNow(REFRESH_MS)
-  const entries = useLedgerPart(ledger => ledger.todayLog.entries)
-  const summary = useLedgerPart(ledger => ledger.summary)
+  const entries = useTrackerPart(tracker => tracker.todayLog.entries)
+  const summary = useTrackerPart(tracker => tracker.summary)
   // A day total says that there were puffs, but not when.
   const lastAt = entries.length > 0 ? lastPuffAt(entries) : summary.lastPuffAt
   const { minute } = wallTimeOf({ at: now, offset: offsetAt(now) })

@@ -16,7 +16,7 @@ import { Column, Row } from '@/components/ui/layout'
 import { addDays } from '@/domain/day'
 import { isRealDay } from '@/domain/plan-clock'
 import { hasDoubtsAboutLastWeek } from '@/domain/review'
-import { useLedgerPart } from '@/hooks/use-ledger'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { restartPlanToday } from '@/stores/lifecycle'
 import { markDay } from '@/stores/log-actions'
 import { changeTerms, dismissPrompt, takeRecalculation } from '@/stores/plan-actions'
@@ -65,9 +65,9 @@ function answersTo({ kind, figure }: Prompt, today: Day, t: TFunction): [label: 
 
 export function PromptCard({ prompt }: { prompt: Prompt }): ReactNode {
   const { t } = useTranslation()
-  const today = useLedgerPart(ledger => ledger.today)
+  const today = useTrackerPart(tracker => tracker.today)
   const { kind, figure } = prompt
-  const hasDoubts = useLedgerPart(ledger => kind === 'review' && hasDoubtsAboutLastWeek(ledger))
+  const hasDoubts = useTrackerPart(tracker => kind === 'review' && hasDoubtsAboutLastWeek(tracker))
   return (
     <Card testID={`prompt-${kind}`} style={styles.card}>
       <Row gap="xs" style={styles.top}>

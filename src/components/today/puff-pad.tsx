@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet } from 'react-native'
 import { Copy } from '@/components/ui/copy'
 import { Icon } from '@/components/ui/icon'
-import { todayBudget } from '@/domain/ledger'
-import { useLedgerPart } from '@/hooks/use-ledger'
+import { todayBudget } from '@/domain/tracker'
 import { useColors } from '@/hooks/use-theme'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { feelPuff } from '@/lib/haptics'
 import { announce } from '@/lib/screen-reader'
 import { logPuff } from '@/stores/log-actions'
@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
 export function PuffPad({ height, onLog }: { height: number, onLog: () => void }): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
-  const budget = useLedgerPart(todayBudget)
+  const budget = useTrackerPart(todayBudget)
 
   const log = (): void => {
     const total = logPuff()

@@ -9,7 +9,7 @@ import { BulkSheet } from '@/components/logging/bulk-sheet'
 import { Button } from '@/components/ui/button'
 import { Row } from '@/components/ui/layout'
 import { useDayName } from '@/hooks/use-day-name'
-import { useLedgerPart } from '@/hooks/use-ledger'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { restoreEntries } from '@/stores/entry-actions'
 import { undoLast } from '@/stores/log-actions'
 import { useLogSession } from '@/stores/log-session'
@@ -23,7 +23,7 @@ const ACTION = { look: 'secondary', compact: true, maxScale: 1, style: styles.ac
 export function QuickActions(): ReactNode {
   const { t } = useTranslation()
   const dayName = useDayName()
-  const hasEntries = useLedgerPart(ledger => ledger.todayLog.entries.length > 0)
+  const hasEntries = useTrackerPart(tracker => tracker.todayLog.entries.length > 0)
   const hasAdditions = useLogSession(session => session.additions.length > 0)
 
   const undo = (): void => {

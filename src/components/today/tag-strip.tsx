@@ -10,13 +10,13 @@ import { Icon } from '@/components/ui/icon'
 import { Touch } from '@/components/ui/touch'
 import { puffsIn } from '@/domain/day-log'
 import { runAround, triggersIn } from '@/domain/runs'
-import { useLedgerPart } from '@/hooks/use-ledger'
+import { useRecord } from '@/hooks/use-record'
 import { useTagExpiry, useTagTarget } from '@/hooks/use-tag-target'
 import { useColors } from '@/hooks/use-theme'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { useTriggerName } from '@/hooks/use-trigger-name'
 import { announce } from '@/lib/screen-reader'
 import { extendTagWindow } from '@/stores/log-session'
-import { useSaved } from '@/stores/saved-store'
 import { spreadTagOverRun, toggleTag } from '@/stores/tag-actions'
 import { FLOAT_SHADOW, RADIUS, SPACE } from '@/theme/metrics'
 import { PacingLine } from './pacing-line'
@@ -31,13 +31,13 @@ const styles = StyleSheet.create({
 })
 
 function useTagOf(entryId: number | null): string | null {
-  return useLedgerPart(ledger => ledger.todayLog.entries.findLast(({ id }) => id === entryId)?.triggerId ?? null)
+  return useTrackerPart(tracker => tracker.todayLog.entries.findLast(({ id }) => id === entryId)?.triggerId ?? null)
 }
 
 function TagChips({ tagged }: { tagged: string | null }): ReactNode {
   const colors = useColors()
   const nameOf = useTriggerName()
-  const triggers = useSaved(saved => saved.triggers).filter(({ archived }) => !archived)
+  const triggers = useRecord('triggers').filter(({ archived }) => !archived)
   return (
     <ScrollView
       horizontal
@@ -73,7 +73,7 @@ export function TagStrip(): ReactNode {
   useTagExpiry()
   const targetId = useTagTarget()
   const tagged = useTagOf(targetId)
-  const hasTriggers = useSaved(saved => saved.triggers.some(({ archived }) => !archived))
+  const hasTriggers = useRecord('triggers').some(({ archived }) => !archived)
   return <View style={styles.strip}>{targetId !== null && hasTriggers ? <TagChips tagged={tagged} /> : <PacingLine />}</View>
 }
 
@@ -83,7 +83,7 @@ export function RunTagOffer(): ReactNode {
   const nameOf = useTriggerName()
   const targetId = useTagTarget()
   const tagged = useTagOf(targetId)
-  const puffs = useLedgerPart(({ todayLog }) => {
+  const puffs = useTrackerPart(({ todayLog }) => {
     const run = targetId === null || tagged === null ? [] : runAround(todayLog.entries, targetId)
     return triggersIn(run).length > 1 ? puffsIn(run) : 0
   })

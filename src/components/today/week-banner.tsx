@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native'
 import { Copy } from '@/components/ui/copy'
 import { Icon } from '@/components/ui/icon'
 import { Touch } from '@/components/ui/touch'
-import { todayBudget } from '@/domain/ledger'
+import { todayBudget } from '@/domain/tracker'
 import { kindOf } from '@/domain/week'
-import { useLedgerPart } from '@/hooks/use-ledger'
 import { useColors } from '@/hooks/use-theme'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { RADIUS, SPACE } from '@/theme/metrics'
 
 const styles = StyleSheet.create({
@@ -29,8 +29,8 @@ const styles = StyleSheet.create({
 export function WeekBanner(): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
-  const week = useLedgerPart(ledger => ledger.week)
-  const budget = useLedgerPart(todayBudget)
+  const week = useTrackerPart(tracker => tracker.week)
+  const budget = useTrackerPart(todayBudget)
   return (
     <Touch
       testID="week-banner"

@@ -13,7 +13,7 @@ import { Column, Row } from '@/components/ui/layout'
 import { addDays } from '@/domain/day'
 import { insightsOf } from '@/domain/trigger-insights'
 import { useFormat } from '@/hooks/use-language'
-import { useLedger } from '@/hooks/use-ledger'
+import { useTracker } from '@/hooks/use-tracker'
 import { useTriggerName } from '@/hooks/use-trigger-name'
 
 const AXIS_HOURS = [0, 6, 12, 18]
@@ -90,8 +90,8 @@ function ByHour({ hours }: { hours: number[] }): ReactNode {
 
 export function InsightCharts({ days }: { days: number }): ReactNode {
   const { t } = useTranslation()
-  const ledger = useLedger()
-  const insights = insightsOf(ledger, addDays(ledger.today, 1 - days))
+  const tracker = useTracker()
+  const insights = insightsOf(tracker, addDays(tracker.today, 1 - days))
   return (
     <>
       <Card title={t('insights.byTag')}>

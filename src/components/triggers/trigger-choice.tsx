@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react'
 import { Chip } from '@/components/ui/chip'
 import { Row } from '@/components/ui/layout'
+import { useRecord } from '@/hooks/use-record'
 import { useTriggerName } from '@/hooks/use-trigger-name'
-import { useSaved } from '@/stores/saved-store'
 import { triggerIcon } from './trigger-icon'
 
 /** The chosen trigger stays on offer even if it has been archived. */
 export function TriggerChoice({ value, onChange }: { value: string | null, onChange: (id: string | null) => void }): ReactNode {
   const nameOf = useTriggerName()
-  const triggers = useSaved(saved => saved.triggers).filter(({ id, archived }) => !archived || id === value)
+  const triggers = useRecord('triggers').filter(({ id, archived }) => !archived || id === value)
   return (
     <Row wrap>
       {triggers.map(({ id }) => (

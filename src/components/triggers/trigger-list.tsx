@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/button'
 import { Row } from '@/components/ui/layout'
 import { List, ListRow } from '@/components/ui/list'
+import { useRecord } from '@/hooks/use-record'
 import { useTriggerName } from '@/hooks/use-trigger-name'
-import { useSaved } from '@/stores/saved-store'
 import { openSheet } from '@/stores/sheet-store'
 import { changeTrigger } from '@/stores/trigger-actions'
 import { SPACE } from '@/theme/metrics'
@@ -17,7 +17,7 @@ import { TriggerNameSheet } from './trigger-name-sheet'
 export function TriggerList({ archived }: { archived: boolean }): ReactNode {
   const { t } = useTranslation()
   const nameOf = useTriggerName()
-  const triggers = useSaved(saved => saved.triggers).filter(trigger => trigger.archived === archived)
+  const triggers = useRecord('triggers').filter(trigger => trigger.archived === archived)
   if (triggers.length === 0)
     return null
 

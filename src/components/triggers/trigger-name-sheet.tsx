@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next'
 import { FormSheet } from '@/components/ui/form-sheet'
 import { TextField } from '@/components/ui/text-field'
 import { parseTriggerName } from '@/domain/triggers'
+import { useRecord } from '@/hooks/use-record'
 import { useTriggerName } from '@/hooks/use-trigger-name'
 import { useTypedForm } from '@/hooks/use-typed-form'
-import { useSaved } from '@/stores/saved-store'
 import { addTrigger, changeTrigger } from '@/stores/trigger-actions'
 
 /** Renames `trigger`, or adds a new one. */
 export function TriggerNameSheet({ trigger }: { trigger?: Trigger }): ReactNode {
   const { t } = useTranslation()
   const nameOf = useTriggerName()
-  const others = useSaved(saved => saved.triggers).filter(({ id }) => id !== trigger?.id)
+  const others = useRecord('triggers').filter(({ id }) => id !== trigger?.id)
   const form = useTypedForm({ name: trigger?.name ?? '' })
   const name = parseTriggerName(
     form.texts.name,

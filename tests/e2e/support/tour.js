@@ -1,8 +1,10 @@
-import { readFileSync } from 'node:fs'
+import { readdirSync, readFileSync } from 'node:fs'
 import { expect } from '@playwright/test'
 
 function textsOf(language) {
-  return JSON.parse(readFileSync(`src/locales/${language}.json`, 'utf8'))
+  const folder = `src/locales/${language}`
+  const files = readdirSync(folder).filter(name => name.endsWith('.json'))
+  return Object.assign({}, ...files.map(name => JSON.parse(readFileSync(`${folder}/${name}`, 'utf8'))))
 }
 
 /** Visits each onboarding step, calling `look(name)` at every stop. */
@@ -85,7 +87,7 @@ export async function tourApp(app, language, look) {
     contact: texts.contact.title,
     reminder: texts.reminder.channel,
     language: texts.settings.language,
-    delete: texts.settings.delete,
+    delete: texts.data.delete,
   }
   for (const [name, label] of Object.entries(rows)) await peek(`set-${name}`, app.button(new RegExp(`^${label}`)))
   await visit('sos')

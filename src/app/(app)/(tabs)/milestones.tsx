@@ -4,11 +4,11 @@ import { MilestoneTile } from '@/components/milestones/milestone-tile'
 import { TabPage } from '@/components/shell/tab-page'
 import { Row } from '@/components/ui/layout'
 import { MILESTONES } from '@/domain/milestones'
-import { useSaved } from '@/stores/saved-store'
+import { useRecord } from '@/hooks/use-record'
 
 export default function Milestones(): ReactNode {
   const { t } = useTranslation()
-  const earned = useSaved(saved => saved.earned)
+  const earned = useRecord('earned')
   return (
     <TabPage
       title={t('tab.milestones')}

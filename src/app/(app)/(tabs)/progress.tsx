@@ -7,22 +7,22 @@ import { SavingsCard } from '@/components/progress/savings-card'
 import { TabPage } from '@/components/shell/tab-page'
 import { Copy } from '@/components/ui/copy'
 import { LeadCard } from '@/components/ui/lead-card'
-import { useLedger } from '@/hooks/use-ledger'
+import { useTracker } from '@/hooks/use-tracker'
 
 export default function Progress(): ReactNode {
   const { t } = useTranslation()
-  const ledger = useLedger()
+  const tracker = useTracker()
   return (
     <TabPage title={t('tab.progress')}>
-      <LeadCard label={t('progress.days')} figure={ledger.summary.tally.progressDays} testID="progress-days">
+      <LeadCard label={t('progress.days')} figure={tracker.summary.tally.progressDays} testID="progress-days">
         <Copy type="small" tone="soft">
           {t('progress.daysBody')}
         </Copy>
       </LeadCard>
-      <WeeklyBars ledger={ledger} />
-      <ProgressLinks ledger={ledger} />
-      <SavingsCard ledger={ledger} />
-      <NextMilestone ledger={ledger} />
+      <WeeklyBars tracker={tracker} />
+      <ProgressLinks tracker={tracker} />
+      <SavingsCard tracker={tracker} />
+      <NextMilestone tracker={tracker} />
     </TabPage>
   )
 }

@@ -1,7 +1,7 @@
 import type { Day, Moment } from '@/domain/day'
 import type { DayLog } from '@/domain/day-log'
-import type { Ledger, Summary } from '@/domain/ledger'
 import type { Profile } from '@/domain/profile'
+import type { Summary, Tracker } from '@/domain/tracker'
 import type { Week } from '@/domain/week'
 import { create } from 'zustand'
 import { dayOf } from '@/domain/day'
@@ -15,10 +15,10 @@ import { logOn, retotal, totalsAt, weekAt } from './books'
 import { award, measuresOfSummary } from './milestone-store'
 import { recordOpen, rollOver, startPlan } from './rollover'
 
-interface LedgerState {
+interface TrackerState {
   phase: 'starting' | 'onboarding' | 'tracking' | 'newerFormat'
   /** A new object after every change. Null outside the tracking phase. */
-  ledger: Ledger | null
+  tracker: Tracker | null
 }
 
 export interface Changes {
@@ -27,14 +27,14 @@ export interface Changes {
   week?: Week
 }
 
-export const useLedgerStore = create<LedgerState>(() => ({ phase: 'starting', ledger: null }))
+export const useTrackerStore = create<TrackerState>(() => ({ phase: 'starting', tracker: null }))
 
-export function publish(profile: Profile, summary: Summary, today: Day): Ledger {
+export function publish(profile: Profile, summary: Summary, today: Day): Tracker {
   const books = { profile, openDay: summary.day }
   const week = weekAt(books, weekIndexOn(summary.day, profile.startDay))
-  // A screen may still hold this ledger after Delete all data. Rebuilding its weeks would bring the plan back.
+  // A screen may still hold this tracker after Delete all data. Rebuilding its weeks would bring the plan back.
   const isDeleted = (): boolean => !read(KEYS.profile)
-  const ledger: Ledger = {
+  const tracker: Tracker = {
     today,
     todayLog: logOn(today),
     profile,
@@ -46,11 +46,11 @@ export function publish(profile: Profile, summary: Summary, today: Day): Ledger 
     storedDays,
   }
   commit()
-  useLedgerStore.setState({ phase: 'tracking', ledger })
-  return ledger
+  useTrackerStore.setState({ phase: 'tracking', tracker })
+  return tracker
 }
 
-export function openLedger(stored: Profile, now: Moment, { isAppOpen = false } = {}): Ledger {
+export function openTracker(stored: Profile, now: Moment, { isAppOpen = false } = {}): Tracker {
   const today = dayOf(now)
   const isClockSetAtLast = !isRealDay(stored.startDay) && isRealDay(today)
   const { profile, summary } = rollOver(isClockSetAtLast ? startPlan(stored, now) : stored, now)
@@ -60,33 +60,33 @@ export function openLedger(stored: Profile, now: Moment, { isAppOpen = false } =
   return publish(profile, summary, today)
 }
 
-/** The ledger for an action, rolled over first if the date has changed. */
-export function ledgerAt(now: Moment): Ledger {
-  const { ledger } = useLedgerStore.getState()
-  if (!ledger)
+/** The tracker for an action, rolled over first if the date has changed. */
+export function trackerAt(now: Moment): Tracker {
+  const { tracker } = useTrackerStore.getState()
+  if (!tracker)
     throw new Error('The plan is not set up yet')
-  return ledger.today === dayOf(now) ? ledger : openLedger(ledger.profile, now)
+  return tracker.today === dayOf(now) ? tracker : openTracker(tracker.profile, now)
 }
 
 /** Saves changes as one, with the totals and milestones that follow. A change to today's log alone is one write. */
-export function apply(ledger: Ledger, { logs = [], profile, week }: Changes): void {
+export function apply(tracker: Tracker, { logs = [], profile, week }: Changes): void {
   for (const [day, log] of logs) {
     write(KEYS.log(day), log)
-    award(measuresOfLog(log), ledger.today)
+    award(measuresOfLog(log), tracker.today)
   }
   if (profile)
     write(KEYS.profile, profile)
   if (week)
     write(KEYS.week(week.index), week)
 
-  const books = { profile: profile ?? ledger.profile, openDay: ledger.summary.day }
+  const books = { profile: profile ?? tracker.profile, openDay: tracker.summary.day }
   // Of the days before the plan, only yesterday shows in the summary.
   const firstTotalled = Math.min(books.profile.startDay, books.openDay - 1)
   const finishedDays = logs.map(([day]) => day).filter(day => day >= firstTotalled && day < books.openDay)
-  let { summary } = ledger
+  let { summary } = tracker
   if (profile || week || finishedDays.length > 0) {
     summary = retotal(books, finishedDays)
-    award(measuresOfSummary(summary), ledger.today)
+    award(measuresOfSummary(summary), tracker.today)
   }
-  publish(books.profile, summary, ledger.today)
+  publish(books.profile, summary, tracker.today)
 }

@@ -19,7 +19,7 @@ export interface Summary {
 }
 
 /** The user's data as the rules see it. The past is behind functions, so it is read only when asked for. */
-export interface Ledger {
+export interface Tracker {
   today: Day
   todayLog: DayLog
   profile: Profile
@@ -33,15 +33,15 @@ export interface Ledger {
 }
 
 /** Null for a day outside the plan. */
-export function budgetFor(ledger: Ledger, day: Day): number | null {
-  const index = weekIndexOn(day, ledger.profile.startDay)
-  return index < 1 || day > ledger.today ? null : budgetOn(ledger.weekAt(index), day)
+export function budgetFor(tracker: Tracker, day: Day): number | null {
+  const index = weekIndexOn(day, tracker.profile.startDay)
+  return index < 1 || day > tracker.today ? null : budgetOn(tracker.weekAt(index), day)
 }
 
-export function todayBudget({ week, today }: Ledger): number {
+export function todayBudget({ week, today }: Tracker): number {
   return budgetOn(week, today)
 }
 
-export function todayStat(ledger: Ledger): DayStat {
-  return statOf(ledger.todayLog)
+export function todayStat(tracker: Tracker): DayStat {
+  return statOf(tracker.todayLog)
 }
