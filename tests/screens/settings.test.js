@@ -5,7 +5,7 @@ import { deleteExportedFiles, shareCsv } from '@/lib/export-file'
 import { i18n } from '@/lib/i18n'
 import { localReminders } from '@/lib/reminders/local-reminders'
 import { disk } from '@/lib/storage/disk'
-import { setContact } from '@/stores/saved-store'
+import { setContact } from '@/stores/settings-actions'
 import { act, openSetUpApp, press, pressText, screen, stayInBackground, wait } from '../support/render-app'
 
 async function turnOnReminder() {
