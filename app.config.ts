@@ -37,6 +37,8 @@ const android: ExpoConfig['android'] = {
 
 const plugins: ExpoConfig['plugins'] = [
   'expo-router',
+  // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
   ['expo-localization', { supportedLocales: LANGUAGES }],
   [

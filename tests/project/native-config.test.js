@@ -104,6 +104,12 @@ describe('the Android project', () => {
 })
 
 describe('the iOS project', () => {
+  it('uses the scene life cycle', () => {
+    const [scene] = info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication
+    expect(scene.UISceneDelegateClassName).toBe('EXExpoAppSceneDelegate')
+    expect(read('ios/*/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider')
+  })
+
   it('has no entitlement and no background mode', () => {
     expect(plist.parse(read('ios/*/*.entitlements'))).toEqual({})
     expect(info.UIBackgroundModes).toBeUndefined()
