@@ -1,16 +1,17 @@
 // Takes the README's pictures from the web build, as the sample user.
 import { test } from '../tests/e2e/support/app'
-import { settle, tourApp } from '../tests/e2e/support/tour'
+import { settle, takeTour, TOURS } from '../tests/e2e/support/tour'
 
-const PICTURES = { light: ['today', 'plan'], dark: ['tagging', 'progress'] }
+const THEME_OF = { today: 'light', plan: 'light', tagging: 'dark', progress: 'dark' }
 
-for (const [colorScheme, screens] of Object.entries(PICTURES)) {
-  test(colorScheme, async ({ app, page }) => {
-    await page.emulateMedia({ colorScheme })
-    await tourApp(app, 'en', async (screen) => {
+for (const tour of TOURS) {
+  test(tour.name, async ({ app, page }) => {
+    await takeTour(tour, { app }, async (screen) => {
+      if (!(screen in THEME_OF))
+        return
+      await page.emulateMedia({ colorScheme: THEME_OF[screen] })
       await settle(app)
-      if (screens.includes(screen))
-        await page.screenshot({ path: `docs/images/${screen}.png` })
+      await page.screenshot({ path: `docs/images/${screen}.png` })
     })
   })
 }

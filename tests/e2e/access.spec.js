@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright'
 import { expect, test } from './support/app'
 import { layoutFaults } from './support/layout-faults'
-import { settle, tourApp, tourOnboarding } from './support/tour'
+import { settle, takeTour, TOURS } from './support/tour'
 
 const SMALL = { width: 320, height: 568 }
 const LAYOUTS = [
@@ -10,13 +10,11 @@ const LAYOUTS = [
   { locale: 'fr-FR', viewport: { width: 820, height: 1180 }, textSize: '100%' },
 ]
 
-test.describe.configure({ timeout: 300_000 })
-
-for (const tour of [tourOnboarding, tourApp]) {
+for (const tour of TOURS) {
   for (const colorScheme of ['light', 'dark']) {
     test(`axe finds no violation: ${tour.name}, ${colorScheme}`, async ({ app, page }) => {
       await page.emulateMedia({ colorScheme })
-      await tour(app, 'en', async (screen) => {
+      await takeTour(tour, { app }, async (screen) => {
         await settle(app)
         const { violations } = await new AxeBuilder({ page }).analyze()
         expect
@@ -41,7 +39,7 @@ for (const tour of [tourOnboarding, tourApp]) {
           size => addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = size)),
           textSize,
         )
-        await tour(app, context.locale.slice(0, 2), async (screen) => {
+        await takeTour(tour, { app, language: context.locale.slice(0, 2) }, async (screen) => {
           await settle(app)
           expect.soft(await page.evaluate(layoutFaults), screen).toEqual([])
         })
