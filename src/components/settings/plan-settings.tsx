@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ComponentType, ReactNode } from 'react'
 import type { Terms } from '@/domain/budget'
-import Big from 'big.js'
 import CirclePause from 'lucide-react-native/icons/circle-pause'
 import Flag from 'lucide-react-native/icons/flag'
 import Gauge from 'lucide-react-native/icons/gauge'
@@ -59,7 +58,7 @@ export function PlanSettings(): ReactNode {
     },
   ]
   const costText = cost
-    ? t('cost.summary', { price: format.money(new Big(cost.unitPrice), currency), puffs: cost.puffsPerUnit })
+    ? t('cost.summary', { price: format.price(cost.unitPrice, currency), puffs: cost.puffsPerUnit })
     : t('common.notSet')
 
   return (

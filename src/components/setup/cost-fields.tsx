@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
 import type { CostForm } from '@/hooks/use-cost-form'
-import Big from 'big.js'
 import { useTranslation } from 'react-i18next'
 import { Copy } from '@/components/ui/copy'
 import { Segments } from '@/components/ui/segments'
@@ -15,7 +14,7 @@ export function CostFields({
 }): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
-  const readAs = price.value && currency.value && t('cost.readAs', { price: format.money(new Big(price.value), currency.value) })
+  const readAs = price.value && currency.value && t('cost.readAs', { price: format.price(price.value, currency.value) })
   const isHalfFilled = (price.problem?.code === 'empty') !== (puffs.problem?.code === 'empty')
   return (
     <>

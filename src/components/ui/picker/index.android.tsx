@@ -8,6 +8,6 @@ import { nativeOptions } from './native-options'
 export function Picker(props: PickerProps): ReactNode {
   const format = useFormat()
   const shown = props.mode === 'date' ? format.dayAndDate(props.value.day) : format.time(props.value.minute)
-  const open = (): void => DateTimePickerAndroid.open({ ...nativeOptions(props), is24Hour: format.uses24Hours })
+  const open = (): void => DateTimePickerAndroid.open({ ...nativeOptions(props), is24Hour: format.uses24Hours() })
   return <Button label={shown} aria-label={`${props.label}, ${shown}`} look="secondary" onPress={open} />
 }

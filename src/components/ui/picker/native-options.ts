@@ -1,5 +1,6 @@
-import type { PickerProps } from './types'
-import { wallStamp, wallTimeOf } from '@/domain/day'
+import type { PickerProps, PickerValue } from './types'
+import type { Day } from '@/domain/day'
+import { DAY_MS, MINUTE_MS } from '@/domain/day'
 
 const LAST_MINUTE = 24 * 60 - 1
 
@@ -11,16 +12,21 @@ interface NativeOptions extends Pick<PickerProps, 'mode'> {
   onValueChange: (event: unknown, date: Date) => void
 }
 
+function asUtc({ day, minute }: PickerValue): Date {
+  return new Date(day * DAY_MS + minute * MINUTE_MS)
+}
+
 /** The picker runs in UTC on wall-clock values, so neither a trip nor Hermes' stale zone can shift them. */
 export function nativeOptions({ mode, value, days, onChange }: PickerProps): NativeOptions {
   return {
     mode,
-    value: new Date(wallStamp(value)),
+    value: asUtc(value),
     timeZoneName: 'UTC',
-    minimumDate: days && new Date(wallStamp({ day: days.min, minute: 0 })),
-    maximumDate: days && new Date(wallStamp({ day: days.max, minute: LAST_MINUTE })),
+    minimumDate: days && asUtc({ day: days.min, minute: 0 }),
+    maximumDate: days && asUtc({ day: days.max, minute: LAST_MINUTE }),
     onValueChange: (_event, date) => {
-      const { day, minute } = wallTimeOf({ at: date.getTime(), offset: 0 })
+      const day = Math.floor(date.getTime() / DAY_MS) as Day
+      const minute = date.getUTCHours() * 60 + date.getUTCMinutes()
       onChange(mode === 'date' ? { ...value, day } : { ...value, minute })
     },
   }

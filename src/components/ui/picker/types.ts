@@ -1,10 +1,16 @@
-import type { Day, WallTime } from '@/domain/day'
+import type { Day } from '@/domain/day'
+
+/** What a calendar and a wall clock show. */
+export interface PickerValue {
+  day: Day
+  minute: number
+}
 
 export interface PickerProps {
   mode: 'date' | 'time'
   label: string
-  value: WallTime
+  value: PickerValue
   /** The days that can be picked. Not every platform enforces them, so the rule checks again. */
   days?: { min: Day, max: Day }
-  onChange: (value: WallTime) => void
+  onChange: (value: PickerValue) => void
 }
