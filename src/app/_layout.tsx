@@ -6,7 +6,8 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { DeadEnd } from '@/components/shell/dead-end'
-import { Notices } from '@/components/shell/notices'
+import { NoticeHost } from '@/components/shell/notice-host'
+import { TapShield } from '@/components/shell/tap-shield'
 import { AppearanceProvider } from '@/providers/appearance-provider'
 import { useLaunch } from '@/providers/use-launch'
 import { closeSheet } from '@/stores/sheet-store'
@@ -24,6 +25,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <AppearanceProvider>
       <DeadEnd title={t('trouble.crashTitle')} body={t('trouble.crashBody')} action={{ label: t('trouble.retry'), run: retry }} />
+      <TapShield />
     </AppearanceProvider>
   )
 }
@@ -34,7 +36,7 @@ function Routes(): ReactNode {
   if (phase === 'newerFormat')
     return <DeadEnd title={t('trouble.newerTitle')} body={t('trouble.newerBody')} />
   return (
-    <>
+    <NoticeHost>
       <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
         <Stack.Protected guard={phase === 'tracking'}>
           <Stack.Screen name="(app)" />
@@ -43,8 +45,7 @@ function Routes(): ReactNode {
           <Stack.Screen name="(onboarding)/welcome" />
         </Stack.Protected>
       </Stack>
-      <Notices />
-    </>
+    </NoticeHost>
   )
 }
 
@@ -53,6 +54,7 @@ export default function RootLayout(): ReactNode {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <AppearanceProvider>{isReady && <Routes />}</AppearanceProvider>
+      <TapShield />
     </GestureHandlerRootView>
   )
 }

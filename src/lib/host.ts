@@ -23,3 +23,9 @@ export function onBack(goBack: () => void): () => void {
 export function onOutsideWrite(_reload: () => void): () => void {
   return () => {}
 }
+
+/** Calls back after `ms`, unless the returned function is called first. */
+export function afterDelay(ms: number, run: () => void): () => void {
+  const timer = setTimeout(run, ms)
+  return () => clearTimeout(timer)
+}

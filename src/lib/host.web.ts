@@ -28,3 +28,15 @@ export function onOutsideWrite(reload: () => void): () => void {
   addEventListener('storage', onStorage)
   return () => removeEventListener('storage', onStorage)
 }
+
+/** A page's timers can be held still while it takes input. An empty animation keeps real time, so the wait always ends. */
+export function afterDelay(ms: number, run: () => void): () => void {
+  const animation = new Animation(new KeyframeEffect(null, null, ms))
+  const timer = setTimeout(run, ms)
+  animation.onfinish = run
+  animation.play()
+  return () => {
+    clearTimeout(timer)
+    animation.onfinish = null
+  }
+}

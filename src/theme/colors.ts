@@ -25,6 +25,9 @@ const red = { 400: '#F87171', 700: '#B91C1C' } as const
 const white = '#FFFFFF'
 const black = '#000000'
 
+/** Dims the page behind a sheet, in both themes. */
+export const SCRIM = '#00000080'
+
 /** The roles that screens use. Every text role keeps 4.5:1 on `page`, `card`, `fill` and `accentWash`. */
 export interface Colors {
   page: string

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
-import { impactAsync } from 'expo-haptics'
+import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics'
 import { router } from 'expo-router'
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native'
 import * as outlook from '@/domain/outlook'
@@ -40,7 +40,8 @@ it('goes from a fresh install to a logged puff, with a haptic', async () => {
     await press(testID)
   expect(screen.getByTestId('today-total')).toHaveTextContent('1')
   expect(screen.getByTestId('today-budget')).toHaveTextContent('1500')
-  expect(impactAsync).toHaveBeenCalledTimes(1)
+  const ticks = performAndroidHapticsAsync.mock.calls.filter(([kind]) => kind === 'virtual-key')
+  expect([impactAsync.mock.calls.length, ticks.length]).toEqual(Platform.OS === 'android' ? [0, 1] : [1, 0])
 })
 
 it('back-dates a bulk log through the native picker, and refuses a future time', async () => {

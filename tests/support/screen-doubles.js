@@ -13,7 +13,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 })
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }))
 jest.mock('expo-haptics', () => ({
-  ImpactFeedbackStyle: {},
+  ...jest.requireActual('expo-haptics/src/Haptics.types'),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
   impactAsync: jest.fn(async () => {}),
   selectionAsync: async () => {},
 }))

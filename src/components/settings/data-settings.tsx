@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button'
 import { Copy } from '@/components/ui/copy'
 import { List, ListRow } from '@/components/ui/list'
 import { Sheet } from '@/components/ui/sheet'
+import { WaryButton } from '@/components/ui/wary-button'
 import { useAttempt } from '@/hooks/use-attempt'
 import { useFormat } from '@/hooks/use-language'
 import { useIsPremium } from '@/hooks/use-premium'
@@ -21,7 +22,7 @@ function DeleteSheet(): ReactNode {
   return (
     <Sheet title={t('data.delete')}>
       <Copy>{t('data.deleteBody')}</Copy>
-      <Button
+      <WaryButton
         testID="delete-confirm"
         look="danger"
         label={t('data.deleteConfirm')}

@@ -1,27 +1,23 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import type { Toast } from '@/stores/toast-store'
-import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Copy } from '@/components/ui/copy'
 import { Icon } from '@/components/ui/icon'
 import { Touch } from '@/components/ui/touch'
 import { useColors } from '@/hooks/use-theme'
-import { announceNext } from '@/lib/screen-reader'
-import { FLOAT_SHADOW, MIN_TARGET, RADIUS, SPACE } from '@/theme/metrics'
+import { MIN_TARGET, RADIUS, SPACE } from '@/theme/metrics'
 
 const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    minHeight: MIN_TARGET + 2,
+    minHeight: MIN_TARGET,
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.card,
-    boxShadow: FLOAT_SHADOW,
-    pointerEvents: 'box-none',
   },
-  text: { flex: 1, paddingVertical: SPACE.md, pointerEvents: 'none' },
+  text: { flex: 1, paddingVertical: SPACE.xs },
   action: { textDecorationLine: 'underline' },
 })
 
@@ -30,10 +26,8 @@ interface NoticePillProps extends Toast {
   icon?: LucideIcon
 }
 
-/** Taps pass through all but its action, so it never stands between the user and the app. */
 export function NoticePill({ text, action, icon }: NoticePillProps): ReactNode {
   const colors = useColors()
-  useEffect(() => announceNext(text), [text])
   return (
     <View testID="notice" style={[styles.pill, { backgroundColor: icon ? colors.accentFill : colors.inverse }]}>
       {icon && <Icon shape={icon} tone="accent" />}

@@ -12,7 +12,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   // A link, or a browser's back button, can change the screen under a sheet.
   const pathname = usePathname()
   useEffect(() => closeSheet, [pathname])
-  const covered = sheet && { 'aria-hidden': true, 'inert': true }
+  const covered = sheet && { 'aria-hidden': true, 'inert': true, 'pointerEvents': 'none' as const }
   return (
     <>
       <View collapsable={false} style={styles.fill} {...covered}>

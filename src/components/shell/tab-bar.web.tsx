@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { BottomTabBar, Tabs } from 'expo-router/js-tabs'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Copy } from '@/components/ui/copy'
 import { Icon } from '@/components/ui/icon'
 import { useColors } from '@/hooks/use-theme'
@@ -10,7 +11,8 @@ import { TABS } from './tab-list'
 export function TabBar(): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
-  const tabBarStyle = { height: 58, backgroundColor: colors.card, borderTopColor: colors.border }
+  const { bottom } = useSafeAreaInsets()
+  const tabBarStyle = { height: 58 + bottom, backgroundColor: colors.card, borderTopColor: colors.border }
   return (
     <Tabs
       tabBar={props => (

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react'
 import Plus from 'lucide-react-native/icons/plus'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Copy } from '@/components/ui/copy'
+import { FingerPad } from '@/components/ui/finger-pad'
 import { Icon } from '@/components/ui/icon'
 import { todayBudget } from '@/domain/tracker'
 import { useColors } from '@/hooks/use-theme'
@@ -30,9 +31,8 @@ export function PuffPad({ height, onLog }: { height: number, onLog: () => void }
   }
 
   return (
-    <Pressable
+    <FingerPad
       testID="log-puff"
-      role="button"
       onPress={log}
       pressRetentionOffset={height}
       style={({ pressed }) => [styles.pad, { height, backgroundColor: pressed ? colors.actionPressed : colors.action }]}
@@ -41,6 +41,6 @@ export function PuffPad({ height, onLog }: { height: number, onLog: () => void }
       <Copy type="title" tone="onAction">
         {t('today.logPuff')}
       </Copy>
-    </Pressable>
+    </FingerPad>
   )
 }

@@ -43,6 +43,7 @@ export function QuickActions(): ReactNode {
       <Button
         {...ACTION}
         testID="undo"
+        repeatable
         icon={Undo2}
         label={t('common.undo')}
         disabled={!hasEntries && !hasAdditions}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import { use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -8,7 +9,9 @@ import { goBack } from '@/lib/navigation'
 import { COLUMN, SPACE } from '@/theme/metrics'
 import { IconButton } from './button'
 import { Heading } from './copy'
+import { FollowFieldContext, useFieldScroll } from './field-scroll'
 import { Column, Row } from './layout'
+import { NoticeSlotContext } from './notice-slot'
 
 interface PageProps {
   header?: ReactNode
@@ -36,6 +39,7 @@ export function PageFrame({ header, footer, inTab, children }: PageProps): React
       <KeyboardAvoidingView behavior="padding" enabled={!inTab} style={styles.fill}>
         {header && <View style={styles.bar}>{header}</View>}
         {children}
+        {use(NoticeSlotContext)}
         {footer && (
           <View style={[styles.footer, { borderColor: colors.border }, !inTab && styles.roomy]}>
             <Column gap="sm" style={styles.bar}>
@@ -49,10 +53,11 @@ export function PageFrame({ header, footer, inTab, children }: PageProps): React
 }
 
 export function Page({ children, ...frame }: PageProps): ReactNode {
+  const { scrollRef, follow, reveal } = useFieldScroll()
   return (
     <PageFrame {...frame}>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
+      <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content} onLayout={reveal} onContentSizeChange={reveal}>
+        <FollowFieldContext value={follow}>{children}</FollowFieldContext>
       </ScrollView>
     </PageFrame>
   )

@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react'
 import type { TextInputProps } from 'react-native'
 import type { Problem } from '@/domain/checked'
-import { use, useState } from 'react'
-import { StyleSheet, TextInput } from 'react-native'
+import { use, useEffect, useRef, useState } from 'react'
+import { StyleSheet, TextInput, View } from 'react-native'
 import { useLanguage } from '@/hooks/use-language'
 import { useColors } from '@/hooks/use-theme'
 import { RADIUS, SPACE } from '@/theme/metrics'
 import { textSize } from '@/theme/text-size'
 import { fontFor, TYPE } from '@/theme/type'
 import { Copy } from './copy'
+import { ReportFaultContext } from './field-faults'
+import { FollowFieldContext } from './field-scroll'
 import { InSheetContext } from './in-sheet'
-import { Column } from './layout'
 import { ProblemText } from './problem-text'
 import { SheetTextInput } from './sheet-parts'
 
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string
   problem: Problem | undefined
   hint?: string
@@ -23,6 +24,7 @@ interface TextFieldProps extends TextInputProps {
 }
 
 const styles = StyleSheet.create({
+  field: { gap: SPACE.sm },
   input: {
     minHeight: 52,
     width: '100%',
@@ -44,8 +46,15 @@ export function TextField({ label, problem, hint, large, inputMode = 'numeric', 
   const shown = problem?.code === 'empty' ? undefined : problem
   const look = { color: colors.text, backgroundColor: colors.card, borderColor: shown ? colors.danger : colors.mark }
 
+  const reportFault = use(ReportFaultContext)
+  const code = problem?.code
+  useEffect(() => code && reportFault?.({ label, isEmpty: code === 'empty' }), [code, label, reportFault])
+
+  const follow = use(FollowFieldContext)
+  const frameRef = useRef<View>(null)
+
   return (
-    <Column gap="sm">
+    <View ref={frameRef} style={styles.field}>
       <Copy type="smallLabel" tone="soft">
         {label}
       </Copy>
@@ -58,6 +67,8 @@ export function TextField({ label, problem, hint, large, inputMode = 'numeric', 
         selectTextOnFocus={isPrefilled && inputMode === 'numeric'}
         maxFontSizeMultiplier={maxScale}
         style={[styles.input, { fontSize: textSize(size, line, maxScale).fontSize }, fontFor(weight, language), look]}
+        onFocus={() => follow(frameRef.current)}
+        onBlur={() => follow(null)}
         {...props}
       />
       {shown
@@ -71,6 +82,6 @@ export function TextField({ label, problem, hint, large, inputMode = 'numeric', 
               </Copy>
             )
           )}
-    </Column>
+    </View>
   )
 }
