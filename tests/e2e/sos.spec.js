@@ -48,3 +48,32 @@ test('with no contact, the buttons lead to the form and back, below the ring on 
   await expect(app.id('milestone')).toHaveCount(32)
   await expect(app.id('milestone').filter({ hasText: '1 craving passed' })).toContainText('Earned Jan 6, 2027')
 })
+
+for (const [locale, width, height] of [['en-US', 320, 568], ['de-DE', 360, 700], ['de-DE', 320, 568], ['fr-FR', 320, 568], ['pl-PL', 320, 568], ['ko-KR', 320, 568]]) {
+  test.describe(`in ${locale} at ${width}×${height}`, () => {
+    test.use({ locale, viewport: { width, height } })
+
+    test('the ratings and the actions are in view without scrolling', async ({ app, page }) => {
+      await app.onboard()
+      await app.id('open-sos').click()
+      for (const stepsToNext of [3, 1]) {
+        await expect(page.getByRole('radio').last()).toBeInViewport({ ratio: 1 })
+        await page.getByRole('radio').first().click()
+        for (let step = 0; step < stepsToNext; step++) await app.id('sos-next').click()
+      }
+      await expect(app.id('sos-passed')).toBeInViewport({ ratio: 1 })
+    })
+  })
+}
+
+test('Back closes the contact form first, and then goes one step back', async ({ app, page }) => {
+  await app.onboard()
+  await app.skipToSosActions()
+  await app.button('Text a contact').click()
+  await expect(app.sheet).toBeVisible()
+  await page.keyboard.press('Escape')
+  await expect(app.sheet).toHaveCount(0)
+  await expect(app.text('What would help now?')).toBeVisible()
+  await page.keyboard.press('Escape')
+  await expect(app.text('Ride the wave')).toBeVisible()
+})

@@ -8,8 +8,10 @@ import { Button, IconButton } from '@/components/ui/button'
 import { Page } from '@/components/ui/page'
 import { StepHeader } from '@/components/ui/step-header'
 import { newCraving } from '@/domain/craving'
+import { onBack } from '@/lib/host'
 import { goBack } from '@/lib/navigation'
 import { saveCraving } from '@/stores/craving-actions'
+import { useSheet } from '@/stores/sheet-store'
 
 const STEPS = ['rate', 'breathe', 'distract', 'wave', 'act'] as const
 
@@ -22,6 +24,10 @@ export default function Sos(): ReactNode {
 
   const saveStart = useEffectEvent(() => saveCraving(craving))
   useEffect(() => saveStart(), [])
+
+  // Back closes an open sheet first, and leaves SOS from its first step.
+  const hasSheet = useSheet(state => state.sheet !== null)
+  useEffect(() => (position > 0 && !hasSheet ? onBack(() => setPosition(position - 1)) : undefined), [position, hasSheet])
 
   const record = (changes: Partial<Craving>): void => {
     saveCraving({ ...craving, ...changes })

@@ -8,12 +8,13 @@ import { Ring } from '@/components/ui/ring'
 import { BREATH_CYCLES, breathAt } from '@/domain/craving'
 import { useNow } from '@/hooks/use-now'
 import { announce } from '@/lib/screen-reader'
+import { RingRoom } from './ring-room'
 
 const EXHALED = 0.72
 
-const styles = StyleSheet.create({ stage: { alignItems: 'center', justifyContent: 'center' }, lung: { position: 'absolute' } })
+const styles = StyleSheet.create({ lung: { position: 'absolute' } })
 
-export function Breathing({ size }: { size: number }): ReactNode {
+export function Breathing(): ReactNode {
   const { t } = useTranslation()
   const [startedAt] = useState(() => Date.now())
   const breath = breathAt(Math.max(0, useNow(250) - startedAt))
@@ -37,21 +38,25 @@ export function Breathing({ size }: { size: number }): ReactNode {
 
   return (
     <>
-      <View style={[styles.stage, { height: size }]}>
-        <Animated.View style={[styles.lung, lung]}>
-          <Ring size={size} share={1} />
-        </Animated.View>
-        <View style={{ maxWidth: size * 0.56 }}>
-          <Copy type="label" centered maxScale={1.1}>
-            {instruction}
-          </Copy>
-          {breath && (
-            <Copy type="display" centered>
-              {Math.ceil(breath.remainingMs / 1000)}
-            </Copy>
-          )}
-        </View>
-      </View>
+      <RingRoom min={216} max={288}>
+        {size => (
+          <>
+            <Animated.View style={[styles.lung, lung]}>
+              <Ring size={size} share={1} />
+            </Animated.View>
+            <View style={{ maxWidth: size * 0.56 }}>
+              <Copy type="label" centered maxScale={1.1}>
+                {instruction}
+              </Copy>
+              {breath && (
+                <Copy type="display" centered>
+                  {Math.ceil(breath.remainingMs / 1000)}
+                </Copy>
+              )}
+            </View>
+          </>
+        )}
+      </RingRoom>
       {breath && (
         <Copy tone="soft" centered>
           {t('sos.cycle', { cycle: breath.cycle, cycles: BREATH_CYCLES })}

@@ -62,7 +62,7 @@ export function SosActions({ record, onDone }: SosActionsProps): ReactNode {
         onPress={() => reach(textNumber)}
       />
       <Button look="secondary" icon={Plus} label={t('today.logPuff')} disabled={isOver} onPress={() => finish('puffed')} />
-      <Button label={t('sos.passed')} disabled={isOver} onPress={() => finish('passed')} />
+      <Button testID="sos-passed" label={t('sos.passed')} disabled={isOver} onPress={() => finish('passed')} />
     </Column>
   )
 }

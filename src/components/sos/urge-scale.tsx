@@ -4,7 +4,7 @@ import { Chip } from '@/components/ui/chip'
 import { Row } from '@/components/ui/layout'
 import { URGE_LEVELS } from '@/domain/craving'
 
-const styles = StyleSheet.create({ level: { flexGrow: 1, flexBasis: '17%', minHeight: 52, paddingHorizontal: 0 } })
+const styles = StyleSheet.create({ level: { flexGrow: 1, flexBasis: '17%', minHeight: 48, paddingHorizontal: 0 } })
 
 export function UrgeScale({
   label,
