@@ -15,7 +15,7 @@ export interface CostForm extends TypedForm<'price' | 'puffs' | 'currency'> {
   price: Checked<string>
   puffs: Checked<number>
   currency: Checked<string>
-  /** Undefined unless the price and the puffs are both valid or both empty. */
+  /** Undefined while a field is refused, or a price lacks its puffs. With no price there is no cost. */
   value: CostDetails | undefined
 }
 
@@ -23,6 +23,12 @@ function priceText({ cost, currency }: CostDetails): string {
   const price = cost?.unitPrice ?? ''
   const places = price.split('.')[1]?.length
   return places ? new Big(price).toFixed(Math.max(places, currencyDecimals(currency))) : price
+}
+
+function costOf(price: Checked<string>, puffs: Checked<number>): CostDetails['cost'] | undefined {
+  if (price.problem?.code === 'empty')
+    return !puffs.problem || puffs.problem.code === 'empty' ? null : undefined
+  return price.problem || puffs.problem ? undefined : { unitPrice: price.value, puffsPerUnit: puffs.value }
 }
 
 export function useCostForm(saved: CostDetails): CostForm {
@@ -37,9 +43,8 @@ export function useCostForm(saved: CostDetails): CostForm {
   const code = currency.value ?? saved.currency
   const price = parsePrice(form.texts.price, { code, decimals: currencyDecimals(code) })
 
-  const cost = price.problem || puffs.problem ? null : { unitPrice: price.value, puffsPerUnit: puffs.value }
-  const isBlank = [price, puffs].every(({ problem }) => problem?.code === 'empty')
-  const value = currency.problem || !(cost || isBlank) ? undefined : { cost, deviceType, currency: currency.value }
+  const cost = costOf(price, puffs)
+  const value = currency.problem || cost === undefined ? undefined : { cost, deviceType, currency: currency.value }
   const isDirty = form.isDirty || deviceType !== saved.deviceType
   return { ...form, isDirty, deviceType, setDeviceType, price, puffs, currency, value }
 }

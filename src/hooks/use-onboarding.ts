@@ -2,13 +2,16 @@ import type { CostForm } from './use-cost-form'
 import type { TypedForm } from './use-typed-form'
 import type { Terms } from '@/domain/budget'
 import type { Checked } from '@/domain/checked'
+import { router } from 'expo-router'
 import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { FREE_HOLD_INTERVAL } from '@/domain/limits'
 import { parseBaseline, parseGoal } from '@/domain/typed-input'
 import { onBack } from '@/lib/host'
 import { phoneCurrency } from '@/lib/region'
 import { finishOnboarding } from '@/stores/lifecycle'
-import { DEFAULT_REMINDER_TIME, setReminder } from '@/stores/reminder-store'
+import { DEFAULT_REMINDER_TIME, setReminder, useReminderStatus } from '@/stores/reminder-store'
+import { showToast } from '@/stores/toast-store'
 import { useAttempt } from './use-attempt'
 import { useCostForm } from './use-cost-form'
 import { useTypedForm } from './use-typed-form'
@@ -30,6 +33,7 @@ export interface Onboarding {
 }
 
 export function useOnboarding(): Onboarding {
+  const { t } = useTranslation()
   const attempt = useAttempt()
   const [position, setPosition] = useState(0)
   const [acceptedAt, setAcceptedAt] = useState(0)
@@ -51,6 +55,12 @@ export function useOnboarding(): Onboarding {
 
   useEffect(() => (position > 0 ? onBack(() => setPosition(position - 1)) : undefined), [position])
 
+  const startReminder = async (): Promise<void> => {
+    await setReminder(form.texts.reminder)
+    if (useReminderStatus.getState().isRefused)
+      showToast({ text: t('reminder.notAllowed'), action: { label: t('tab.settings'), run: () => router.navigate('/settings') } })
+  }
+
   const finish = (wantsReminder: boolean): void => {
     // The time is saved once the reminder is allowed.
     finishOnboarding({
@@ -60,7 +70,7 @@ export function useOnboarding(): Onboarding {
       disclaimerAcceptedAt: acceptedAt,
     })
     if (wantsReminder)
-      void attempt(setReminder(form.texts.reminder))
+      void attempt(startReminder())
   }
 
   const leaveStep = (isSkipped: boolean): void => {

@@ -43,6 +43,8 @@ test('the estimator fills the baseline and the cost step, and each pace shows it
   await expect(app.id('pace-15')).toContainText('week 38')
   await app.id('step-next').click()
   await expect(app.id('unit-puffs-input')).toHaveValue('600')
+  await expect(app.id('step-next')).toBeEnabled()
+  await expect(app.text('Without a price, savings aren’t shown.')).toBeVisible()
   await app.id('price-input').fill('1.234,50')
   await expect(app.text('Read as $1,234.50')).toBeVisible()
   await app.id('step-next').click()

@@ -9,7 +9,7 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers())
 
-it('has no opinion until it has sold something, so a cached purchase survives a restart', async () => {
+it('has no opinion until it has sold something, so cached premium stands', async () => {
   expect(await localBilling.entitlement()).toBeNull()
   expect(await localBilling.restore()).toBe('nothing')
 })
@@ -19,6 +19,12 @@ it('sells a year of premium, and then restores it', async () => {
   expect(await localBilling.purchase()).toBe('success')
   expect(await localBilling.entitlement()).toEqual({ premium: true, expiresAt: Date.UTC(2028, 0, 6, 12) })
   expect(await localBilling.restore()).toBe('restored')
+})
+
+it('restores nothing once the year is over', async () => {
+  await localBilling.purchase()
+  jest.setSystemTime(Date.UTC(2028, 0, 7))
+  expect(await localBilling.restore()).toBe('nothing')
 })
 
 it.each(['cancelled', 'pending', 'unavailable'])('sells nothing when the outcome is %s', async (outcome) => {

@@ -1,17 +1,25 @@
 import { router } from 'expo-router'
-import { Linking } from 'react-native'
+import { BackHandler, Linking } from 'react-native'
 import { localBilling } from '@/lib/billing/local-billing'
 import { deleteExportedFiles, shareCsv } from '@/lib/export-file'
 import { i18n } from '@/lib/i18n'
 import { localReminders } from '@/lib/reminders/local-reminders'
 import { disk } from '@/lib/storage/disk'
 import { setContact } from '@/stores/settings-actions'
-import { act, openSetUpApp, press, pressText, screen, stayInBackground, wait } from '../support/render-app'
+import { act, openApp, openSetUpApp, press, pressText, screen, stayInBackground, type, wait } from '../support/render-app'
+
+const spies = []
+
+function standIn(owner, name, implementation) {
+  spies.push(jest.spyOn(owner, name).mockImplementation(implementation))
+}
 
 async function turnOnReminder() {
   await pressText('Daily reminder')
   await press('sheet-save')
 }
+
+afterEach(() => spies.splice(0).forEach(spy => spy.mockRestore()))
 
 describe('reminders', () => {
   it('are scheduled again in the new language', async () => {
@@ -35,6 +43,18 @@ describe('reminders', () => {
     localReminders.setPermission('granted')
     await stayInBackground(1000)
     expect(screen.queryByText('Open phone settings')).toBeNull()
+  })
+
+  it('say at once that they were refused in onboarding', async () => {
+    localReminders.setPermission('undetermined', 'denied')
+    await openApp()
+    await press('notice-accept')
+    await type('baseline-input', '200')
+    for (const testID of ['step-next', 'step-next', 'step-next', 'step-skip', 'step-next']) {
+      await wait(1000)
+      await press(testID)
+    }
+    expect(screen.getByText('Notifications are off, so there is no reminder.')).toBeOnTheScreen()
   })
 
   it('turn off when permission is taken away', async () => {
@@ -134,4 +154,42 @@ it.each([
   expect(screen.queryAllByText('Call Home')).toHaveLength(buttons)
   await pressText('Text Home')
   expect(Linking.openURL).toHaveBeenCalledWith('sms:+15555550100')
+})
+
+it('follows the phone’s language and clock on return to the foreground', async () => {
+  await openSetUpApp('/settings', { reminderTime: '20:30' })
+  const localization = jest.requireMock('expo-localization')
+  standIn(localization, 'getCalendars', () => [{ timeZone: 'America/Denver', uses24hourClock: false }])
+  await stayInBackground(1000)
+  expect(screen.getByText(/^8:30\sPM$/)).toBeOnTheScreen()
+
+  standIn(localization, 'getLocales', () => [{ languageCode: 'it' }, { languageCode: 'de', regionCode: 'CH' }])
+  await stayInBackground(1000)
+  expect(screen.getByText('Sprache')).toBeOnTheScreen()
+})
+
+it('goes one step back in SOS with the phone’s back button, and leaves the first step to the navigator', async () => {
+  await openSetUpApp('/sos')
+  const handlers = new Set()
+  standIn(BackHandler, 'addEventListener', (_, handler) => {
+    handlers.add(handler)
+    return { remove: () => handlers.delete(handler) }
+  })
+  await press('sos-next')
+  expect(screen.getByText('Breathe with the ring')).toBeOnTheScreen()
+  await act(async () => expect([...handlers].at(-1)()).toBe(true))
+  expect(screen.getByText('How strong is the urge?')).toBeOnTheScreen()
+  expect(handlers.size).toBe(0)
+})
+
+it('brings a removed contact back with Undo', async () => {
+  await openSetUpApp('/settings')
+  await act(async () => setContact({ name: 'Home', phone: '+15555550100' }))
+  await pressText('Trusted contact')
+  await wait(1000)
+  await pressText('Remove contact')
+  expect(screen.queryByText('Home')).toBeNull()
+  await wait(1000)
+  await pressText('Undo')
+  expect(screen.getByText('Home')).toBeOnTheScreen()
 })

@@ -5,16 +5,13 @@ import Download from 'lucide-react-native/icons/download'
 import Gauge from 'lucide-react-native/icons/gauge'
 import { useTranslation } from 'react-i18next'
 import { PurchasePanel } from '@/components/premium/purchase-panel'
+import { SmallPrint } from '@/components/premium/small-print'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Copy } from '@/components/ui/copy'
 import { Feature } from '@/components/ui/feature'
-import { Row } from '@/components/ui/layout'
 import { BackHeader, Page } from '@/components/ui/page'
-import { PRODUCT } from '@/config/product'
 import { useIsPremium } from '@/hooks/use-premium'
-import { billing } from '@/lib/billing'
-import { openPage } from '@/lib/links'
 import { goBack } from '@/lib/navigation'
 
 const FEATURES = [
@@ -42,23 +39,12 @@ export default function Paywall(): ReactNode {
                 {t('paywall.active')}
               </Copy>
               <Button label={t('common.done')} onPress={goBack} />
+              <SmallPrint hasPrice={false} />
             </>
           )
         : (
             <PurchasePanel />
           )}
-      {!billing.chargesMoney && (
-        <Copy type="smallLabel" tone="accent" centered>
-          {t('paywall.noCharge')}
-        </Copy>
-      )}
-      <Copy type="small" tone="soft" centered>
-        {t('paywall.terms')}
-      </Copy>
-      <Row wrap style={{ justifyContent: 'center' }}>
-        <Button role="link" look="quiet" compact label={t('paywall.privacyLink')} onPress={() => openPage(PRODUCT.privacyUrl)} />
-        <Button role="link" look="quiet" compact label={t('paywall.termsLink')} onPress={() => openPage(PRODUCT.termsUrl)} />
-      </Row>
     </Page>
   )
 }

@@ -8,6 +8,7 @@ import { Column } from '@/components/ui/layout'
 import { billing } from '@/lib/billing'
 import { announce } from '@/lib/screen-reader'
 import { buyPremium, restorePremium } from '@/stores/premium-actions'
+import { SmallPrint } from './small-print'
 
 const SHOWN_OUTCOMES = ['unavailable', 'pending', 'nothing'] as const
 type Message = (typeof SHOWN_OUTCOMES)[number]
@@ -26,11 +27,11 @@ export function PurchasePanel(): ReactNode {
     setBusy(null)
   }
 
-  // Nothing is sold before its price has been shown, so without an offer Buy asks for that first.
-  const retryOffer = async (): Promise<string> => {
-    const found = await billing.getOffer()
+  // The store may be back since the offer was asked for. Its payment sheet shows the price before anything is paid.
+  const buy = async (): Promise<string> => {
+    const found = offer ?? await billing.getOffer()
     setOffer(found)
-    return found ? 'offered' : 'unavailable'
+    return found ? buyPremium() : 'unavailable'
   }
 
   useEffect(
@@ -46,32 +47,35 @@ export function PurchasePanel(): ReactNode {
   useEffect(() => message && announce(t(`paywall.${message}`)), [message, t])
 
   return (
-    <Column gap="sm">
-      {offer && (
-        <Copy type="figure" centered>
-          {t(`paywall.${offer.period}`, { price: offer.price })}
-        </Copy>
-      )}
-      {message && (
-        <Copy testID="store-message" type="label" centered>
-          {t(`paywall.${message}`)}
-        </Copy>
-      )}
-      <Button
-        testID="buy"
-        label={t('paywall.buy')}
-        busy={busy === 'buy' || busy === 'offer'}
-        disabled={busy !== null}
-        onPress={() => run('buy', offer ? buyPremium : retryOffer)}
-      />
-      <Button
-        testID="restore"
-        look="secondary"
-        label={t('paywall.restore')}
-        busy={busy === 'restore'}
-        disabled={busy !== null}
-        onPress={() => run('restore', restorePremium)}
-      />
-    </Column>
+    <>
+      <Column gap="sm">
+        {offer && (
+          <Copy type="figure" centered>
+            {t(`paywall.${offer.period}`, { price: offer.price })}
+          </Copy>
+        )}
+        {message && (
+          <Copy testID="store-message" type="label" centered>
+            {t(`paywall.${message}`)}
+          </Copy>
+        )}
+        <Button
+          testID="buy"
+          label={t('paywall.buy')}
+          busy={busy === 'buy' || busy === 'offer'}
+          disabled={busy !== null}
+          onPress={() => run('buy', buy)}
+        />
+        <Button
+          testID="restore"
+          look="secondary"
+          label={t('paywall.restore')}
+          busy={busy === 'restore'}
+          disabled={busy !== null}
+          onPress={() => run('restore', restorePremium)}
+        />
+      </Column>
+      <SmallPrint hasPrice={offer !== null} />
+    </>
   )
 }

@@ -10,11 +10,7 @@ import { useRecord } from '@/hooks/use-record'
 import { useTypedForm } from '@/hooks/use-typed-form'
 import { setContact } from '@/stores/settings-actions'
 import { closeSheet } from '@/stores/sheet-store'
-
-function remove(): void {
-  setContact(null)
-  closeSheet()
-}
+import { showToast } from '@/stores/toast-store'
 
 export function ContactSheet(): ReactNode {
   const { t } = useTranslation()
@@ -22,6 +18,11 @@ export function ContactSheet(): ReactNode {
   const form = useTypedForm({ name: contact?.name ?? '', phone: contact?.phone ?? '' })
   const name = parseName(form.texts.name, MAX_CONTACT_NAME)
   const phone = parsePhone(form.texts.phone)
+  const remove = (): void => {
+    setContact(null)
+    closeSheet()
+    showToast({ text: t('contact.removed'), action: { label: t('common.undo'), run: () => setContact(contact) } })
+  }
   return (
     <FormSheet
       title={t('contact.title')}

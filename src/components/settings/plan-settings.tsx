@@ -7,15 +7,11 @@ import Gauge from 'lucide-react-native/icons/gauge'
 import Target from 'lucide-react-native/icons/target'
 import Wallet from 'lucide-react-native/icons/wallet'
 import { useTranslation } from 'react-i18next'
-import { CostFields } from '@/components/setup/cost-fields'
-import { Copy } from '@/components/ui/copy'
-import { FormSheet } from '@/components/ui/form-sheet'
 import { List, ListRow } from '@/components/ui/list'
-import { useCostForm } from '@/hooks/use-cost-form'
 import { useFormat } from '@/hooks/use-language'
 import { useTrackerPart } from '@/hooks/use-tracker'
-import { changeCosts } from '@/stores/plan-actions'
 import { openSheet } from '@/stores/sheet-store'
+import { CostSheet } from './cost-sheet'
 import { BaselineSheet, GoalSheet, HoldSheet, PaceSheet } from './terms-sheets'
 
 interface TermRow {
@@ -24,19 +20,6 @@ interface TermRow {
   label: string
   show: (value: number) => string
   Editor: ComponentType<{ terms: Terms }>
-}
-
-function CostSheet(): ReactNode {
-  const { t } = useTranslation()
-  const form = useCostForm(useTrackerPart(tracker => tracker.profile))
-  return (
-    <FormSheet title={t('settings.costs')} isDirty={form.isDirty} value={form.value} onSave={changeCosts}>
-      <CostFields form={form} />
-      <Copy type="small" tone="soft">
-        {t('cost.fromThisWeek')}
-      </Copy>
-    </FormSheet>
-  )
 }
 
 export function PlanSettings(): ReactNode {

@@ -23,7 +23,8 @@ import { ContactSheet } from './contact-sheet'
 function ReminderSheet({ saved }: { saved: string | null }): ReactNode {
   const { t } = useTranslation()
   const attempt = useAttempt()
-  const [time, setTime] = useState(saved ?? DEFAULT_REMINDER_TIME)
+  const first = saved ?? DEFAULT_REMINDER_TIME
+  const [time, setTime] = useState(first)
   const save = (value: string | null): void => {
     void attempt(setReminder(value))
     closeSheet()
@@ -31,6 +32,7 @@ function ReminderSheet({ saved }: { saved: string | null }): ReactNode {
   return (
     <FormSheet
       title={t('reminder.channel')}
+      isDirty={time !== first}
       value={time}
       onSave={save}
       footer={saved !== null && <Button look="secondary" label={t('reminder.turnOff')} onPress={() => save(null)} />}

@@ -25,7 +25,7 @@ import { closeSheet } from '@/stores/sheet-store'
 interface TermSheetProps {
   term: keyof Terms
   title: string
-  isDirty?: boolean
+  isDirty: boolean
   value: number | undefined
   children: ReactNode
 }
@@ -107,7 +107,7 @@ export function HoldSheet({ terms }: { terms: Terms }): ReactNode {
   const isPremium = useIsPremium()
   const [holdEvery, setHoldEvery] = useState(terms.holdEvery)
   return (
-    <TermSheet term="holdEvery" title={t('settings.hold')} value={holdEvery}>
+    <TermSheet term="holdEvery" title={t('settings.hold')} isDirty={holdEvery !== terms.holdEvery} value={holdEvery}>
       <List>
         {HOLD_INTERVALS.map((count) => {
           const label = t('settings.holdEvery', { count })

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react'
 import type { CostForm } from '@/hooks/use-cost-form'
 import { useTranslation } from 'react-i18next'
-import { Copy } from '@/components/ui/copy'
 import { Segments } from '@/components/ui/segments'
 import { TextField } from '@/components/ui/text-field'
 import { DEVICE_TYPES } from '@/domain/profile'
@@ -15,7 +14,8 @@ export function CostFields({
   const { t } = useTranslation()
   const format = useFormat()
   const readAs = price.value && currency.value && t('cost.readAs', { price: format.price(price.value, currency.value) })
-  const isHalfFilled = (price.problem?.code === 'empty') !== (puffs.problem?.code === 'empty')
+  const lacksPrice = price.problem?.code === 'empty' && puffs.value !== undefined
+  const lacksPuffs = puffs.problem?.code === 'empty' && price.value !== undefined
   return (
     <>
       <Segments
@@ -29,11 +29,17 @@ export function CostFields({
         testID="price-input"
         inputMode="decimal"
         label={t('cost.price')}
-        hint={readAs}
+        hint={lacksPrice ? t('cost.needsPrice') : readAs}
         problem={price.problem}
         {...field('price')}
       />
-      <TextField testID="unit-puffs-input" label={t('cost.puffsPerUnit')} problem={puffs.problem} {...field('puffs')} />
+      <TextField
+        testID="unit-puffs-input"
+        label={t('cost.puffsPerUnit')}
+        hint={lacksPuffs ? t('cost.needsPuffs') : undefined}
+        problem={puffs.problem}
+        {...field('puffs')}
+      />
       <TextField
         testID="currency-input"
         inputMode="text"
@@ -42,11 +48,6 @@ export function CostFields({
         problem={currency.problem}
         {...field('currency')}
       />
-      {isHalfFilled && (
-        <Copy type="small" tone="soft">
-          {t('cost.needsBoth')}
-        </Copy>
-      )}
     </>
   )
 }
