@@ -46,7 +46,10 @@ class App {
 
   async restore(store, path = '/today') {
     await this.page.goto('/metadata.json')
-    await this.page.evaluate(values => Object.entries(values).forEach(([key, text]) => localStorage.setItem(key, text)), store)
+    await this.page.evaluate((values) => {
+      localStorage.clear()
+      Object.entries(values).forEach(([key, text]) => localStorage.setItem(key, text))
+    }, store)
     await this.page.goto(path)
   }
 

@@ -10,12 +10,17 @@ function textsOf(language) {
 /** Every function that a file in `tests/e2e/tours` exports. Each starts the app afresh and stops at some screens. */
 export const TOURS = readdirSync('tests/e2e/tours').flatMap(file => Object.values(require(`../tours/${file}`)))
 
-/** Calls `look(name)` at each stop. A tour's `visit` stops at a route, and its `peek` in the sheet that a control opens. */
-export async function takeTour(tour, { app, language = 'en' }, look) {
+/**
+ * Calls `look(name, opener)` at each stop. A tour's `visit` stops at a route, and its `peek` in the sheet that a control opens.
+ * With `only`, other sheets stay shut.
+ */
+export async function takeTour(tour, { app, language = 'en', only }, look) {
   const texts = textsOf(language)
   const peek = async (name, control) => {
+    if (only && only !== name)
+      return
     await control.first().click()
-    await look(name)
+    await look(name, control.first())
     await app.sheet.getByRole('button', { name: texts.common.close }).click()
   }
   const visit = async (name) => {
