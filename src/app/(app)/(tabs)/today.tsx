@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useRef } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { TabScreen } from '@/components/shell/tab-screen'
 import { BudgetRing } from '@/components/today/budget-ring'
 import { DayLinks } from '@/components/today/day-links'
@@ -17,7 +17,6 @@ import { COLUMN, SPACE } from '@/theme/metrics'
 const styles = StyleSheet.create({
   upper: { flex: 1 },
   content: { ...COLUMN, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.lg, gap: SPACE.md },
-  offer: { position: 'absolute', left: SPACE.lg, right: SPACE.lg, bottom: SPACE.sm, pointerEvents: 'box-none' },
 })
 
 /** Only the upper half scrolls or changes height, so the tap target never moves. */
@@ -36,24 +35,20 @@ export default function Today(): ReactNode {
         inTab
         footer={(
           <>
+            <RunTagOffer />
             <TagStrip />
             <PuffPad height={padHeight} onLog={showRing} />
             <QuickActions />
           </>
         )}
       >
-        <View style={styles.upper}>
-          <ScrollView ref={scrollRef} showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
-            <WeekBanner />
-            <BudgetRing size={ringSize} />
-            {prompt && <PromptCard prompt={prompt} />}
-            <LatestRuns />
-            <DayLinks />
-          </ScrollView>
-          <View style={styles.offer}>
-            <RunTagOffer />
-          </View>
-        </View>
+        <ScrollView ref={scrollRef} style={styles.upper} showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
+          <WeekBanner />
+          <BudgetRing size={ringSize} />
+          {prompt && <PromptCard prompt={prompt} />}
+          <LatestRuns />
+          <DayLinks />
+        </ScrollView>
       </PageFrame>
     </TabScreen>
   )
