@@ -11,6 +11,12 @@ const ARRIVED = Symbol('arrived')
 
 test.describe.configure({ timeout: 400_000 })
 
+/** Runs in the page. A call or a text would raise the browser's own question, which blocks every later click. */
+function stayInApp() {
+  window.open = () => null
+  window.navigation.addEventListener('navigate', event => event.destination.url.startsWith(location.origin) || event.preventDefault())
+}
+
 async function listStops(tour, app) {
   const stops = []
   await takeTour(tour, { app }, async (name, opener) => {
@@ -54,6 +60,7 @@ async function stepBack(app, { place, opener }, kind) {
 for (const tour of TOURS) {
   test(`a double tap on any control is one action: ${tour.name}`, async ({ app, page }) => {
     await page.addInitScript(installControls)
+    await page.addInitScript(stayInApp)
     await holdAnimations(page)
     const stops = await listStops(tour, app)
     expect(stops.flatMap(({ kinds }) => kinds)).not.toEqual([])
