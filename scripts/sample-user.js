@@ -1,13 +1,13 @@
 // Prints the store of a lifelike user in week 6, for screenshots and tests. Its argument is the time now, in ISO form.
-import { addDays } from '@/domain/day'
+import { addDays, MIDNIGHT } from '@/domain/day'
+import { momentDuring } from '@/domain/entry-rules'
 import { budgetOf } from '@/domain/week'
-import { momentHere, now } from '@/lib/clock'
+import { clock, now } from '@/lib/clock'
 import { logPuff, markDay, setDayTotal } from '@/stores/log-actions'
 import { dismissPrompt } from '@/stores/plan-actions'
-import { save } from '@/stores/saved-store'
 import { setContact } from '@/stores/settings-actions'
 import { spreadTagOverRun, toggleTag } from '@/stores/tag-actions'
-import { trackerAt } from '@/stores/tracker-store'
+import { saveRecord, trackerAt } from '@/stores/tracker-store'
 import { phone } from './headless/phone'
 import { setUp, wakeOn } from './headless/steady-user'
 
@@ -31,7 +31,7 @@ const until = Date.parse(process.argv[2])
 
 function vape(day, puffs) {
   for (const [hour, triggerId, share] of HABITS) {
-    const { at } = momentHere({ day, minute: Math.round(hour * 60) })
+    const { at } = momentDuring({ day, minute: Math.round(hour * 60) }, MIDNIGHT, clock())
     if (at > until)
       return
     for (let puff = 0; puff < Math.round((puffs * share) / SHARES); puff++) {
@@ -62,5 +62,5 @@ for (let elapsed = 0; elapsed <= DAYS; elapsed++) {
 }
 dismissPrompt('review')
 setContact({ name: 'Home', phone: '+15555550100' })
-save('entitlement', { premium: true, expiresAt: until * 2 })
+saveRecord('entitlement', { premium: true, expiresAt: until * 2 })
 process.stdout.write(JSON.stringify(phone.asLocalStorage()))

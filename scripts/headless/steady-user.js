@@ -1,15 +1,16 @@
-import { addDays, dayOf, MINUTE_MS } from '@/domain/day'
-import { addTap, EMPTY_LOG } from '@/domain/day-log'
-import { momentHere, now, offsetAt } from '@/lib/clock'
+import { addDays, dayOf, MIDNIGHT, MINUTE_MS } from '@/domain/day'
+import { EMPTY_LOG, tapEntry, withEntries } from '@/domain/day-log'
+import { momentDuring } from '@/domain/entry-rules'
+import { clock, now, offsetAt } from '@/lib/clock'
 import { finishOnboarding, launch, returnToForeground } from '@/stores/lifecycle'
-import { apply, trackerAt } from '@/stores/tracker-store'
+import { record, trackerAt } from '@/stores/tracker-store'
 import { phone } from './phone'
 
 const WAKING_MINUTE = 7 * 60
 const WAKING_MS = 15 * 60 * MINUTE_MS
 
 export function wakeOn(day) {
-  phone.setTime(momentHere({ day, minute: WAKING_MINUTE }).at)
+  phone.setTime(momentDuring({ day, minute: WAKING_MINUTE }, MIDNIGHT, clock()).at)
   returnToForeground()
 }
 
@@ -18,7 +19,7 @@ export function setUp(today, days, answers) {
   phone.load(new Map())
   phone.setTime(today)
   launch()
-  const startDay = addDays(dayOf(now()), -days)
+  const startDay = addDays(dayOf(now(), MIDNIGHT), -days)
   wakeOn(startDay)
   finishOnboarding({ deviceType: 'pod', currency: 'USD', reminderTime: null, disclaimerAcceptedAt: Date.now(), ...answers })
   return startDay
@@ -30,9 +31,9 @@ export function tapThroughDay(taps) {
   const tracker = trackerAt(moment)
   const entries = Array.from({ length: taps }, (_, position) => {
     const at = moment.at + Math.floor((position * WAKING_MS) / taps)
-    return addTap(EMPTY_LOG, { at, offset: offsetAt(at) }, null).entries[0]
+    return tapEntry(EMPTY_LOG, { at, offset: offsetAt(at) }, null)
   })
-  apply(tracker, { logs: [[tracker.today, { ...tracker.todayLog, entries }]] })
+  record(tracker, { logs: [[tracker.today, withEntries(tracker.todayLog, entries)]], measures: { logs: taps } })
 }
 
 /** A user with baseline `perDay`, and `days` finished days of that many taps before `today`. */

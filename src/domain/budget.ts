@@ -15,15 +15,12 @@ export interface Usage {
   days: number
 }
 
-export const STEP_REASONS = ['taper', 'capped', 'hold', 'lastSteps', 'goal', 'maintaining'] as const
+export const BUDGET_REASONS = ['taper', 'capped', 'hold', 'lastSteps', 'goal', 'maintaining'] as const
 
-/** One application of the weekly rule, with what is needed to explain it. */
-export interface Step {
+/** A budget, and the part of the rule that gave it. */
+export interface Outcome {
   budget: number
-  isHold: boolean
-  reason: (typeof STEP_REASONS)[number]
-  previousBudget: number
-  usage: Usage | null
+  reason: (typeof BUDGET_REASONS)[number]
 }
 
 const MAX_RISE_PCT = 20
@@ -45,7 +42,7 @@ export function cutPct(budget: number, { baseline }: Terms): number {
   return Math.floor(((baseline - budget) * 100) / baseline)
 }
 
-function isHoldWeek(index: number, { holdEvery }: Terms): boolean {
+export function isHoldWeek(index: number, { holdEvery }: Terms): boolean {
   return index % holdEvery === 0
 }
 
@@ -54,7 +51,7 @@ function divideHalfUp(numerator: number, denominator: number): number {
   return Math.floor((2 * numerator + denominator) / (2 * denominator))
 }
 
-function applyFormula(previousBudget: number, usage: Usage | null, pacePct: number | null): Pick<Step, 'budget' | 'reason'> {
+function applyFormula(previousBudget: number, usage: Usage | null, pacePct: number | null): Outcome {
   const { puffs, days } = usage ?? { puffs: previousBudget, days: 1 }
   const allowed = previousBudget * days
   if (pacePct === null) {
@@ -69,12 +66,15 @@ function applyFormula(previousBudget: number, usage: Usage | null, pacePct: numb
   return { budget, reason: puffs * 100 > ceiling ? 'capped' : 'taper' }
 }
 
-/** The weekly rule: the budget for week `index`, from the week before it. */
-export function nextStep(index: number, previousBudget: number, usage: Usage | null, terms: Terms): Step {
-  const isHold = isHoldWeek(index, terms)
-  const basis = { isHold, previousBudget, usage }
+/** The weekly formula: the budget for week `index`, taking `usage` at its word. */
+export function nextBudget(index: number, previousBudget: number, usage: Usage | null, terms: Terms): Outcome {
   if (previousBudget <= terms.goal)
-    return { ...basis, budget: terms.goal, reason: 'maintaining' }
-  const formula = applyFormula(previousBudget, usage, isHold ? null : terms.pacePct)
-  return formula.budget <= terms.goal ? { ...basis, budget: terms.goal, reason: 'goal' } : { ...basis, ...formula }
+    return { budget: terms.goal, reason: 'maintaining' }
+  const outcome = applyFormula(previousBudget, usage, isHoldWeek(index, terms) ? null : terms.pacePct)
+  return outcome.budget <= terms.goal ? { budget: terms.goal, reason: 'goal' } : outcome
+}
+
+/** The budget for someone who met the previous one exactly. */
+export function plannedBudget(index: number, previousBudget: number, terms: Terms): Outcome {
+  return nextBudget(index, previousBudget, { puffs: previousBudget, days: 1 }, terms)
 }

@@ -1,6 +1,8 @@
+import type { Day } from './day'
 import type { Entry } from './day-log'
 import { unparse } from 'papaparse'
 import { clockText, isoDate, wallTimeOf } from './day'
+import { hasTime } from './day-log'
 
 // Excel reads a file as UTF-8 only if it starts with this mark.
 const BYTE_ORDER_MARK = '\uFEFF'
@@ -19,11 +21,12 @@ export function csvHeader(delimiter: Delimiter): string {
   return `${BYTE_ORDER_MARK}${['date', 'time', 'count', 'trigger'].join(delimiter)}\r\n`
 }
 
-export function csvRows(entries: readonly Entry[], triggerName: (id: string) => string, delimiter: Delimiter): string {
+export function csvRows(day: Day, entries: readonly Entry[], triggerName: (id: string) => string, delimiter: Delimiter): string {
   return csvLines(
     entries.map((entry) => {
-      const { day, minute } = wallTimeOf(entry)
-      return [isoDate(day), clockText(minute), entry.count, entry.triggerId === null ? '' : triggerName(entry.triggerId)]
+      const { date, minute } = wallTimeOf(entry)
+      const when = hasTime(entry) ? [isoDate(date), clockText(minute)] : [isoDate(day), '']
+      return [...when, entry.count, entry.triggerId === null ? '' : triggerName(entry.triggerId)]
     }),
     delimiter,
   )

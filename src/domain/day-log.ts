@@ -1,13 +1,11 @@
 import type { Checked } from './checked'
 import type { Day, Moment } from './day'
 import { refuse } from './checked'
-import { addDays, dayOf } from './day'
-import { BACKDATE_DAYS, DAY_TOTAL, ENTRY_COUNT } from './limits'
+import { DAY_TOTAL, ENTRY_COUNT } from './limits'
 
 const MERGE_WINDOW_MS = 300
 
-/** A `total` entry tops up a day's count, so its time of day means nothing. */
-export const ENTRY_KINDS = ['tap', 'bulk', 'total'] as const
+export const ENTRY_KINDS = ['tap', 'bulk', 'total', 'counter'] as const
 export const DAY_MARKS = ['noPuffs', 'notFullyLogged'] as const
 export type DayMark = (typeof DAY_MARKS)[number]
 
@@ -22,44 +20,68 @@ export interface Entry extends Moment {
 
 export type EntryDraft = Omit<Entry, 'id' | 'updatedAt'>
 
-export interface DayLog {
-  /** Oldest first. */
-  entries: Entry[]
-  mark: DayMark | null
-  opened: boolean
+/** What the user has said about a day as a whole. */
+export interface Statement {
+  /** The total that they gave outright; 0 is No puffs. It holds for as long as the entries add up to it. */
+  statedTotal: number | null
+  /** Not fully logged. */
+  isLeftOut: boolean
 }
 
-export const EMPTY_LOG: DayLog = { entries: [], mark: null, opened: false }
+export interface DayLog extends Statement {
+  /** Oldest first. */
+  entries: Entry[]
+  opened: boolean
+  /** These two follow the entries, so that a tap need not go through them. */
+  total: number
+  lastId: number
+}
+
+export type DatedLog = [Day, DayLog]
+
+export const EMPTY_LOG: DayLog = { entries: [], statedTotal: null, isLeftOut: false, opened: false, total: 0, lastId: -Infinity }
 
 export function puffsIn(entries: readonly Entry[]): number {
   return entries.reduce((sum, entry) => sum + entry.count, 0)
 }
 
-export function hasDayTotal(log: DayLog): boolean {
-  return log.entries.some(entry => entry.kind === 'total')
+/** A day total or a counter reading says that there were puffs, but not when. */
+export function hasTime({ kind }: Entry): boolean {
+  return kind === 'tap' || kind === 'bulk'
 }
 
-/** The entry that was logged last, which a back-dated one can be without coming last. */
-export function newestEntry(log: DayLog): Entry | undefined {
-  return log.entries.reduce<Entry | undefined>((newest, entry) => (newest && newest.id > entry.id ? newest : entry), undefined)
+export function withEntries(log: DayLog, entries: Entry[]): DayLog {
+  return { ...log, entries, total: puffsIn(entries), lastId: entries.reduce((last, { id }) => Math.max(last, id), log.lastId) }
 }
 
-/** Puts an entry in its place, over any earlier version of it. */
+export function findEntry(log: DayLog, id: number): Entry | undefined {
+  return id > log.lastId ? undefined : log.entries.findLast(entry => entry.id === id)
+}
+
+/** Puts an entry in its place, over any earlier version of it. A count of 0 removes it. */
 export function putEntry(log: DayLog, entry: Entry): DayLog {
-  const entries = log.entries.filter(other => other.id !== entry.id)
-  const previous = entries.findLastIndex(other => other.at < entry.at || (other.at === entry.at && other.id < entry.id))
-  entries.splice(previous + 1, 0, entry)
-  return { ...log, entries, mark: log.mark === 'noPuffs' ? null : log.mark }
+  const entries = log.entries.slice()
+  const replaced = findEntry(log, entry.id)
+  if (replaced)
+    entries.splice(entries.lastIndexOf(replaced), 1)
+  if (entry.count > 0) {
+    const previous = entries.findLastIndex(other => other.at < entry.at || (other.at === entry.at && other.id < entry.id))
+    entries.splice(previous + 1, 0, entry)
+  }
+  return { ...log, entries, total: log.total + entry.count - (replaced?.count ?? 0), lastId: Math.max(log.lastId, entry.id) }
+}
+
+export function newEntry(log: DayLog, draft: EntryDraft, now: number): Entry {
+  return { ...draft, id: Math.max(now, log.lastId + 1), updatedAt: now }
 }
 
 export function addEntry(log: DayLog, draft: EntryDraft, now: number): DayLog {
-  const id = Math.max(now, (newestEntry(log)?.id ?? -1) + 1)
-  return putEntry(log, { ...draft, id, updatedAt: now })
+  return putEntry(log, newEntry(log, draft, now))
 }
 
 export function removeEntries(log: DayLog, ids: readonly number[]): DayLog {
   const removed = new Set(ids)
-  return { ...log, entries: log.entries.filter(entry => !removed.has(entry.id)) }
+  return withEntries(log, log.entries.filter(entry => !removed.has(entry.id)))
 }
 
 export function tagEntries(log: DayLog, ids: readonly number[], triggerId: string | null, now: number): DayLog {
@@ -67,58 +89,43 @@ export function tagEntries(log: DayLog, ids: readonly number[], triggerId: strin
   return { ...log, entries: log.entries.map(entry => (tagged.has(entry.id) ? { ...entry, triggerId, updatedAt: now } : entry)) }
 }
 
-/** `previousTapAt` is null unless the last thing logged was a tap on this day. */
-export function addTap(log: DayLog, now: Moment, previousTapAt: number | null): DayLog {
-  const gap = now.at - (previousTapAt ?? -Infinity)
-  const burst = gap >= 0 && gap < MERGE_WINDOW_MS ? newestEntry(log) : undefined
-  if (burst && burst.count < ENTRY_COUNT.max)
-    return putEntry(log, { ...burst, count: burst.count + 1, updatedAt: now.at })
-  return addEntry(log, { ...now, count: 1, triggerId: null, kind: 'tap' }, now.at)
+/** The entry that holds a tap made now. `previous` is null unless the last thing logged was a tap on this day. */
+export function tapEntry(log: DayLog, now: Moment, previous: { id: number, at: number } | null): Entry {
+  const isQuick = previous && now.at >= previous.at && now.at - previous.at < MERGE_WINDOW_MS
+  const burst = isQuick ? findEntry(log, previous.id) : undefined
+  return burst && burst.count < ENTRY_COUNT.max
+    ? { ...burst, count: burst.count + 1, updatedAt: now.at }
+    : newEntry(log, { ...now, count: 1, triggerId: null, kind: 'tap' }, now.at)
 }
 
-/** Tops the day up to `total`. A day with a stated total is fully logged. */
+/** Raises or lowers the puffs that have no time, newest first. A day with a stated total is fully logged. */
 export function setTotal(log: DayLog, total: number, moment: Moment, now: number): Checked<DayLog> {
-  const logged = puffsIn(log.entries)
-  if (total > DAY_TOTAL.max)
+  const timed = puffsIn(log.entries.filter(hasTime))
+  if (!Number.isInteger(total) || total > DAY_TOTAL.max)
     return refuse('outOfRange', DAY_TOTAL)
-  if (total < logged)
-    return refuse('belowLogged', { min: logged })
-  let value: DayLog = { ...log, mark: total === 0 ? 'noPuffs' : null }
-  for (let missing = total - logged; missing > 0; missing -= ENTRY_COUNT.max) {
-    value = addEntry(value, { ...moment, count: Math.min(missing, ENTRY_COUNT.max), triggerId: null, kind: 'total' }, now)
+  if (total < timed)
+    return refuse('belowLogged', { min: timed })
+  let value: DayLog = { ...log, statedTotal: total, isLeftOut: false }
+  if (total > log.total)
+    return { value: addEntry(value, { ...moment, count: total - log.total, triggerId: null, kind: 'total' }, now) }
+  for (const entry of log.entries.filter(other => !hasTime(other)).sort((one, other) => other.id - one.id)) {
+    if (value.total > total)
+      value = putEntry(value, { ...entry, count: Math.max(0, entry.count - (value.total - total)), updatedAt: now })
   }
   return { value }
 }
 
+export function markOf({ isLeftOut, statedTotal, total }: DayLog): DayMark | null {
+  if (isLeftOut)
+    return 'notFullyLogged'
+  return statedTotal === 0 && total === 0 ? 'noPuffs' : null
+}
+
+/** Null clears the mark that shows. A day that is left out keeps its No puffs for when it is put back. */
 export function setMark(log: DayLog, mark: DayMark | null): DayLog {
-  return mark === 'noPuffs' && log.entries.length > 0 ? log : { ...log, mark }
-}
-
-/** Takes back the last addition: one puff of a tap, a whole bulk log, or every entry of a day total. */
-export function takeBackLast(log: DayLog, now: number): DayLog {
-  const newest = newestEntry(log)
-  if (!newest)
-    return log
-  if (newest.kind === 'tap' && newest.count > 1)
-    return putEntry(log, { ...newest, count: newest.count - 1, updatedAt: now })
-  const ids = [newest.id]
-  const isEarlierPart = (entry: Entry): boolean => entry.kind === 'total' && entry.id === newest.id - ids.length
-  while (newest.kind === 'total' && log.entries.some(isEarlierPart)) ids.push(newest.id - ids.length)
-  return removeEntries(log, ids)
-}
-
-export function earliestLoggableDay(from: Day): Day {
-  return addDays(from, -BACKDATE_DAYS)
-}
-
-/** A count outside the range would make its whole day unreadable. */
-export function checkEntryCount(count: number): Checked<number> {
-  const isValid = Number.isInteger(count) && count >= ENTRY_COUNT.min && count <= ENTRY_COUNT.max
-  return isValid ? { value: count } : refuse('outOfRange', ENTRY_COUNT)
-}
-
-export function checkEntryTime(moment: Moment, now: Moment, earliest: Day): Checked<Moment> {
-  if (moment.at > now.at)
-    return refuse('future')
-  return dayOf(moment) < earliest ? refuse('tooOld', { max: BACKDATE_DAYS }) : { value: moment }
+  if (mark === 'noPuffs')
+    return log.total > 0 ? log : { ...log, statedTotal: 0, isLeftOut: false }
+  if (mark === null && markOf(log) === 'noPuffs')
+    return { ...log, statedTotal: null }
+  return { ...log, isLeftOut: mark !== null }
 }

@@ -3,6 +3,7 @@ import type { DayMark, Entry } from './day-log'
 import type { DayStat } from './day-stat'
 import type { Tracker } from './tracker'
 import { daysFrom } from './day'
+import { markOf } from './day-log'
 import { statOf } from './day-stat'
 import { budgetFor } from './tracker'
 
@@ -17,6 +18,7 @@ export interface DayRow {
 
 export interface EntryRow {
   type: 'entry'
+  day: Day
   entry: Entry
   isLast: boolean
 }
@@ -34,10 +36,10 @@ export function historyDays(tracker: Tracker): Day[] {
 
 function historyRows(tracker: Tracker, day: Day, isFolded: boolean): (DayRow | EntryRow)[] {
   const log = tracker.logOn(day)
-  const header: DayRow = { type: 'day', day, stat: statOf(log), mark: log.mark, budget: budgetFor(tracker, day), isFolded }
+  const header: DayRow = { type: 'day', day, stat: statOf(log), mark: markOf(log), budget: budgetFor(tracker, day), isFolded }
   const entries = isFolded
     ? []
-    : log.entries.map((entry, position): EntryRow => ({ type: 'entry', entry, isLast: position === 0 }))
+    : log.entries.map((entry, position): EntryRow => ({ type: 'entry', day, entry, isLast: position === 0 }))
   return [header, ...entries.reverse()]
 }
 

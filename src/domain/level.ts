@@ -16,7 +16,7 @@ export function levelRange({ week }: Tracker): Range {
 /** Levels that the user is likely to want to continue from. */
 export function levelChoices(tracker: Tracker): LevelChoice[] {
   const { min, max } = levelRange(tracker)
-  const usage = tracker.week.step?.usage
+  const usage = tracker.week.decision?.usage
   const candidates = [
     ['beforeBreak', budgetBeforeBreak(tracker)],
     ['lastWeek', usage ? Math.round(averageOf(usage)) : null],

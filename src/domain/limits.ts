@@ -13,6 +13,7 @@ export const MAX_PRICE = 100_000_000
 export const MAX_TRIGGER_NAME = 24
 export const MAX_CONTACT_NAME = 40
 export const BACKDATE_DAYS = 7
+export const DAY_END_HOURS = [0, 1, 2, 3, 4, 5, 6] as const
 
 export const FREE_PACES = [5, 10, 15] as const
 export const HOLD_INTERVALS = [3, 4, 5, 6] as const

@@ -1,5 +1,4 @@
 import type { Day } from './day'
-import type { DayLog } from './day-log'
 
 const TARGETS = {
   logs: [1],
@@ -25,23 +24,27 @@ export interface Milestone {
   target: number
 }
 
-/** The day on which each milestone was earned, by key. */
-export type Earned = Record<string, Day>
+/** When a milestone was earned. One for money also keeps the currency of that day. */
+export interface Award {
+  day: Day
+  currency?: string
+}
+
+/** By milestone key. */
+export type Earned = Record<string, Award>
 
 export const MILESTONES: Milestone[] = (Object.keys(TARGETS) as Measure[]).flatMap(measure =>
   TARGETS[measure].map(target => ({ key: `${measure}-${target}`, measure, target })),
 )
 
-export function measuresOfLog(log: DayLog): Measures {
-  return {
-    logs: log.entries.length,
-    tags: Number(log.entries.some(entry => entry.triggerId !== null)),
-    noPuffDays: Number(log.mark === 'noPuffs'),
-  }
-}
-
 export function newlyEarned(earned: Earned, measures: Measures): Milestone[] {
   return MILESTONES.filter(({ key, measure, target }) => (measures[measure] ?? 0) >= target && !(key in earned))
+}
+
+/** `earned` itself when the measures add nothing. */
+export function withAwards(earned: Earned, measures: Measures, day: Day, currency: string): Earned {
+  const awards = newlyEarned(earned, measures).map(({ key, measure }) => [key, measure === 'saved' ? { day, currency } : { day }])
+  return awards.length === 0 ? earned : { ...earned, ...Object.fromEntries(awards) }
 }
 
 /** The locked milestone that is closest to done, among those that `measures` covers. */

@@ -1,19 +1,34 @@
-import type { Cost, Profile } from './profile'
+import type { Cost } from './profile'
+import type { Tracker } from './tracker'
 import Big from 'big.js'
+import { puffsAvoided } from './day-stat'
+import { costIn } from './profile'
+import { finishedDays, todayBudget, todayStat } from './tracker'
+import { budgetOn } from './week'
+
+/** Each week's division is cut off at 20 places, which must not tip a half cent the wrong way in their sum. */
+const EXACT_PLACES = 12
+
+export interface Savings {
+  today: Big
+  week: Big
+  total: Big
+}
 
 export function priceOfPuffs(puffs: number, { unitPrice, puffsPerUnit }: Cost): Big {
   return new Big(unitPrice).times(puffs).div(puffsPerUnit)
 }
 
-/** `avoidedThrough` gives the running count of puffs avoided up to the end of a week. */
-export function savedThrough(week: number, profile: Profile, avoidedThrough: (week: number) => number): Big {
-  const periods = [...profile.earlierCosts, ...(profile.cost ? [{ lastWeek: week, cost: profile.cost }] : [])]
-  let saved = new Big(0)
-  let priced = 0
-  for (const { lastWeek, cost } of periods) {
-    const avoided = Math.max(priced, avoidedThrough(Math.min(lastWeek, week)))
-    saved = saved.plus(priceOfPuffs(avoided - priced, cost))
-    priced = avoided
-  }
-  return saved
+/** Null without costs. */
+export function savingsOf(tracker: Tracker): Savings | null {
+  const { week, profile, progress } = tracker
+  const cost = profile.cost && costIn(week.index, profile)
+  if (!cost)
+    return null
+  const { baseline } = week.terms
+  // Otherwise today is before the plan, or is finished and counted already.
+  const avoidedToday = tracker.today === tracker.planDay ? puffsAvoided(todayStat(tracker), todayBudget(tracker), baseline) : 0
+  const avoidedEarlier = finishedDays(tracker, week).reduce((sum, day) => sum + puffsAvoided(day, budgetOn(week, day.day), baseline), 0)
+  const today = priceOfPuffs(avoidedToday, cost)
+  return { today, week: priceOfPuffs(avoidedEarlier + avoidedToday, cost), total: today.plus(progress.saved).round(EXACT_PLACES) }
 }

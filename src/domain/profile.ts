@@ -1,5 +1,6 @@
 import type { Terms } from './budget'
-import type { Day } from './day'
+import type { Day, DayEnd } from './day'
+import { MIDNIGHT } from './day'
 
 export const DEVICE_TYPES = ['disposable', 'pod', 'other'] as const
 type DeviceType = (typeof DEVICE_TYPES)[number]
@@ -9,37 +10,71 @@ export interface Cost {
   puffsPerUnit: number
 }
 
-export interface Profile {
+/** Values that have since been replaced, oldest first, so that a change never rewrites the past. */
+type Earlier<Value> = { lastWeek: number, value: Value }[]
+
+/** The part of the profile that counts in week numbers. */
+export interface Timeline {
   startDay: Day
+  earlierTerms: Earlier<Terms>
+  earlierCosts: Earlier<Cost>
+}
+
+export interface Profile extends Timeline {
   /** What the user has chosen. The next week takes them up. */
   terms: Terms
   deviceType: DeviceType
   cost: Cost | null
-  costSinceWeek: number
-  /** Oldest first, so that a new price never rewrites past savings. */
-  earlierCosts: { lastWeek: number, cost: Cost }[]
   currency: string
   reminderTime: string | null
   disclaimerAcceptedAt: number
+  dayEnd: DayEnd
+  /** The plan that "Start from today" set aside, in case it was the clock that was wrong. */
+  formerPlan: Timeline | null
+  /** The budget once halved on light days without a question, and no level has been chosen since. */
+  hasCollapsedBudget: boolean
 }
 
-export type Answers = Omit<Profile, 'startDay' | 'costSinceWeek' | 'earlierCosts'>
-
 export type CostDetails = Pick<Profile, 'cost' | 'currency' | 'deviceType'>
+
+export type Answers = CostDetails & Pick<Profile, 'terms' | 'reminderTime' | 'disclaimerAcceptedAt'>
 
 export interface Contact {
   name: string
   phone: string
 }
 
-export function createProfile(answers: Answers, startDay: Day): Profile {
-  return { ...answers, startDay, costSinceWeek: 1, earlierCosts: [] }
+export function freshTimeline(startDay: Day): Timeline {
+  return { startDay, earlierTerms: [], earlierCosts: [] }
 }
 
-/** A price that is replaced within the week it was entered was a slip, and leaves no trace. */
-export function withCost(profile: Profile, cost: Cost | null, week: number): Profile {
-  const ended = profile.cost && profile.costSinceWeek < week ? [{ lastWeek: week - 1, cost: profile.cost }] : []
-  // A price entered under a clock that ran ahead must not outlast this one.
-  const earlier = profile.earlierCosts.map(period => ({ ...period, lastWeek: Math.min(period.lastWeek, week - 1) }))
-  return { ...profile, cost, costSinceWeek: week, earlierCosts: [...earlier, ...ended] }
+export function createProfile(answers: Answers, startDay: Day): Profile {
+  return { ...answers, ...freshTimeline(startDay), dayEnd: MIDNIGHT, formerPlan: null, hasCollapsedBudget: false }
+}
+
+function valueIn<Value>(week: number, earlier: Earlier<Value>): Value | undefined {
+  return earlier.find(({ lastWeek }) => week <= lastWeek)?.value
+}
+
+/** Keeps what applied through `lastWeek`. Whatever was to follow it never applied, and leaves no trace. */
+function endAfter<Value>(lastWeek: number, earlier: Earlier<Value>, latest: Value | null): Earlier<Value> {
+  const value = valueIn(lastWeek, earlier) ?? latest
+  return [...earlier.filter(period => period.lastWeek < lastWeek), ...(value && lastWeek > 0 ? [{ lastWeek, value }] : [])]
+}
+
+export function termsIn(week: number, profile: Profile): Terms {
+  return valueIn(week, profile.earlierTerms) ?? profile.terms
+}
+
+export function costIn(week: number, profile: Profile): Cost | null {
+  return valueIn(week, profile.earlierCosts) ?? profile.cost
+}
+
+export function withTerms(profile: Profile, terms: Terms, fromWeek: number): Profile {
+  return { ...profile, terms, earlierTerms: endAfter(fromWeek - 1, profile.earlierTerms, profile.terms) }
+}
+
+/** Weeks that had no price take the next one entered. */
+export function withCost(profile: Profile, cost: Cost | null, fromWeek: number): Profile {
+  return { ...profile, cost, earlierCosts: endAfter(fromWeek - 1, profile.earlierCosts, profile.cost) }
 }

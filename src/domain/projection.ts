@@ -1,22 +1,19 @@
-import type { Step, Terms, Usage } from './budget'
-import { nextStep } from './budget'
+import type { Outcome, Terms } from './budget'
+import { plannedBudget } from './budget'
 
-export interface ProjectedWeek extends Step {
+export interface ProjectedWeek extends Outcome {
   index: number
 }
 
-/**
- * The weeks after `from`, up to the one that reaches the goal.
- * The first follows `usage` if there is any; the rest assume that each budget is met exactly.
- */
-export function projectWeeks(from: { index: number, budget: number }, terms: Terms, usage: Usage | null = null): ProjectedWeek[] {
+/** The weeks after `from`, up to the one that reaches the goal. Unless `next` is given, each budget is met exactly. */
+export function projectWeeks(from: { index: number, budget: number }, terms: Terms, next?: Outcome): ProjectedWeek[] {
   const weeks: ProjectedWeek[] = []
   let { index, budget } = from
   do {
-    const used = (weeks.length === 0 && usage) || { puffs: budget, days: 1 }
-    const step = nextStep(++index, budget, used, terms)
-    weeks.push({ ...step, index })
-    budget = step.budget
+    index++
+    const outcome = (weeks.length === 0 && next) || plannedBudget(index, budget, terms)
+    budget = outcome.budget
+    weeks.push({ index, budget, reason: outcome.reason })
   } while (budget > terms.goal)
   return weeks
 }

@@ -1,14 +1,13 @@
 import type { Day } from './day'
 import type { Tracker } from './tracker'
 import { averageOf } from './budget'
-import { DAYS_IN_WEEK } from './day'
-import { hasDayTotal } from './day-log'
+import { addDays } from './day'
 import { BASELINE } from './limits'
 import { correctedBudget } from './review'
-import { isBreak } from './tally'
 import { budgetFor } from './tracker'
 import { budgetOf } from './week'
 
+const BREAK_DAYS = 14
 const HEAVY_WEEK_RATIO = 1.5
 const BASELINE_DRIFT = 0.25
 
@@ -29,10 +28,9 @@ export type Answered = Partial<Record<PromptKind, string>>
 
 type Finder = (tracker: Tracker) => { occasion: string | number, figure?: number } | null
 
-function breakStart({ summary: { tally }, today }: Tracker): Day | null {
-  if (isBreak(tally.lastConfirmedDay, today))
-    return tally.lastConfirmedDay
-  return tally.lastBreak && today - tally.lastBreak.until < DAYS_IN_WEEK ? tally.lastBreak.from : null
+function breakStart({ progress, profile, today }: Tracker): Day | null {
+  const lastLogged = progress.lastConfirmedDay ?? profile.startDay
+  return today - lastLogged > BREAK_DAYS ? lastLogged : null
 }
 
 /** The budget in force before a break of two weeks or more that has just ended. */
@@ -49,29 +47,29 @@ const FINDERS: Record<PromptKind, Finder> = {
     const figure = budgetBeforeBreak(tracker)
     return figure === null ? null : { occasion: breakStart(tracker)!, figure }
   },
-  review: ({ week }) => week.step && { occasion: week.index, figure: budgetOf(week) },
+  review: ({ week }) => week.decision && { occasion: week.index, figure: budgetOf(week) },
   recalculation: (tracker) => {
     const figure = correctedBudget(tracker)
     return figure === null ? null : { occasion: `${tracker.week.index}/${figure}`, figure }
   },
   baseline: ({ week, profile: { terms } }) => {
-    if (week.index !== 2 || !week.step?.usage)
+    if (week.index !== 2 || !week.decision?.usage)
       return null
-    const average = averageOf(week.step.usage)
+    const average = averageOf(week.decision.usage)
     const figure = Math.min(BASELINE.max, Math.round(average))
     const isFarOff = Math.abs(average - terms.baseline) > terms.baseline * BASELINE_DRIFT
     return isFarOff && figure > terms.goal && figure !== terms.baseline ? { occasion: week.index, figure } : null
   },
-  heavyWeek: ({ week: { index, step } }) =>
-    step?.usage && averageOf(step.usage) > step.previousBudget * HEAVY_WEEK_RATIO
-      ? { occasion: index, figure: Math.round(averageOf(step.usage)) }
+  heavyWeek: ({ week: { index, decision } }) =>
+    decision?.usage && averageOf(decision.usage) > decision.previousBudget * HEAVY_WEEK_RATIO
+      ? { occasion: index, figure: Math.round(averageOf(decision.usage)) }
       : null,
   newBaseline: ({ week, profile: { terms } }) =>
     terms.baseline === week.terms.baseline ? null : { occasion: `${week.index}/${terms.baseline}`, figure: terms.baseline },
-  yesterday: ({ summary: { day, yesterday }, today }) =>
-    day === today && (yesterday?.state === 'unknown' || yesterday?.state === 'opened') ? { occasion: today } : null,
+  yesterday: ({ today, planDay, profile, digestOn }) =>
+    today === planDay && today > profile.startDay && ['unknown', 'opened'].includes(digestOn(addDays(today, -1)).state) ? { occasion: today } : null,
   setUpDay: ({ today, profile, todayLog }) =>
-    today === profile.startDay && !todayLog.mark && !hasDayTotal(todayLog) ? { occasion: today } : null,
+    today === profile.startDay && !todayLog.isLeftOut && todayLog.statedTotal === null ? { occasion: today } : null,
 }
 
 const PROMPT_KINDS = Object.keys(FINDERS) as PromptKind[]
@@ -84,7 +82,7 @@ export function promptOf(kind: PromptKind, tracker: Tracker): Prompt | null {
   return found && { kind, occasion: String(found.occasion), figure: found.figure ?? 0 }
 }
 
-export function openPrompt(tracker: Tracker, answered: Answered, kinds: readonly PromptKind[] = PROMPT_KINDS): Prompt | null {
+export function duePrompt(tracker: Tracker, answered: Answered, kinds: readonly PromptKind[] = PROMPT_KINDS): Prompt | null {
   for (const kind of kinds) {
     const prompt = promptOf(kind, tracker)
     if (prompt && prompt.occasion !== answered[kind])

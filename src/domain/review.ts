@@ -1,12 +1,13 @@
-import type { Step } from './budget'
 import type { Day } from './day'
 import type { DayStat } from './day-stat'
+import type { Decision } from './decision'
 import type { Tracker } from './tracker'
 import type { Week } from './week'
 import { averageOf, usageOf } from './budget'
-import { hasDayTotal } from './day-log'
 import { statOf } from './day-stat'
-import { budgetOf, budgetOn, daysOf, stepAfter } from './week'
+import { withAnswer } from './decision'
+import { finishedDays } from './tracker'
+import { budgetOf, budgetOn, decisionAfter } from './week'
 
 const FAR_BELOW_SHARE = 0.5
 const PART_DAY_SHARE = 0.75
@@ -41,14 +42,13 @@ function doubtAbout(stat: DayStat, usual: number, isPartDay: boolean): Doubt | n
 }
 
 export function reviewDays(tracker: Tracker, week: Week): ReviewedDay[] {
-  const stats = tracker.totalsAt(week.index).days
-  const days = daysOf(week)
-  return stats.map((stat, position) => {
-    const day = days[position]!
+  const stats = finishedDays(tracker, week)
+  return stats.map((stat) => {
+    const { day } = stat
     const budget = budgetOn(week, day)
     const others = stats.filter(other => other !== stat && other.state === 'logged').map(other => other.total)
-    const isPartDay = day === tracker.profile.startDay && !hasDayTotal(tracker.logOn(day))
-    return { total: stat.total, state: stat.state, day, budget, doubt: doubtAbout(stat, median(others) ?? budget, isPartDay) }
+    const isPartDay = day === tracker.profile.startDay && !stat.isStated
+    return { ...stat, budget, doubt: doubtAbout(stat, median(others) ?? budget, isPartDay) }
   })
 }
 
@@ -60,7 +60,7 @@ export function looksUnderLogged(week: Week, days: readonly DayStat[]): boolean 
 }
 
 export function hasDoubtsAboutLastWeek(tracker: Tracker): boolean {
-  if (!tracker.week.step?.usage)
+  if (!tracker.week.decision?.usage)
     return false
   const week = tracker.weekAt(tracker.week.index - 1)
   const days = reviewDays(tracker, week)
@@ -68,22 +68,25 @@ export function hasDoubtsAboutLastWeek(tracker: Tracker): boolean {
 }
 
 /** What the rule gives this week from last week as it stands now, with `leftOut` applied. Null in week 1. */
-export function recalculate(tracker: Tracker, leftOut: LeftOut = {}): Step | null {
+export function recalculate(tracker: Tracker, leftOut: LeftOut = {}): Decision | null {
   if (tracker.week.index === 1)
     return null
   const previous = tracker.weekAt(tracker.week.index - 1)
-  const stats = tracker.totalsAt(previous.index).days
-  const days = daysOf(previous).map((day, position) => {
+  const days = finishedDays(tracker, previous).map((stat) => {
+    const { day } = stat
     const choice = leftOut[day]
-    return choice === undefined ? stats[position]! : statOf({ ...tracker.logOn(day), mark: choice ? 'notFullyLogged' : null })
+    return choice === undefined ? stat : { ...statOf({ ...tracker.logOn(day), isLeftOut: choice }), day }
   })
-  return stepAfter(previous, days, tracker.week.terms)
+  const decision = decisionAfter(previous, days, tracker.week.terms)
+  // An answer holds for as long as no other day has become light.
+  const asked = tracker.week.decision?.question
+  return asked?.answer && decision.question?.lightDays.every(day => asked.lightDays.includes(day)) ? withAnswer(decision, asked.answer) : decision
 }
 
 /** The budget that corrections to last week would give, if it differs from the one that the rule set. */
 export function correctedBudget(tracker: Tracker): number | null {
-  const step = recalculate(tracker)
-  return step && step.budget !== tracker.week.step?.budget && step.budget !== budgetOf(tracker.week) ? step.budget : null
+  const budget = recalculate(tracker)?.budget ?? null
+  return budget !== tracker.week.decision?.budget && budget !== budgetOf(tracker.week) ? budget : null
 }
 
 export function isLeftOut({ day, state }: ReviewedDay, leftOut: LeftOut): boolean {

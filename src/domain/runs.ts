@@ -1,18 +1,19 @@
 import type { Entry } from './day-log'
 import { MINUTE_MS } from './day'
+import { hasTime } from './day-log'
 
 const RUN_GAP_MS = 5 * MINUTE_MS
 
 /** Consecutive entries less than five minutes apart, oldest first. */
 export type Run = [Entry, ...Entry[]]
 
-/** Newest first. Day totals have no real time, so they join no run. */
+/** Newest first. Puffs with no time join no run. */
 export function latestRuns(entries: readonly Entry[], limit = Infinity): Run[] {
   const runs: Run[] = []
   let laterAt = Infinity
   for (let position = entries.length - 1; position >= 0; position--) {
     const entry = entries[position]!
-    if (entry.kind === 'total')
+    if (!hasTime(entry))
       continue
     if (laterAt - entry.at < RUN_GAP_MS)
       runs.at(-1)!.push(entry)

@@ -1,45 +1,44 @@
 import type { Day } from './day'
+import type { DatedDigest, DayDigest } from './day-digest'
 import type { DayLog } from './day-log'
 import type { DayStat } from './day-stat'
+import type { Earned } from './milestones'
 import type { Profile } from './profile'
-import type { Tally, WeekTotals } from './tally'
+import type { Progress } from './progress'
 import type { Week } from './week'
 import { statOf } from './day-stat'
-import { budgetOn, weekIndexOn } from './week'
+import { budgetOn, daysOf, weekIndexOn } from './week'
 
-/** The cache of what Today needs from all earlier days. */
-export interface Summary {
-  /** It covers the days before this one. */
-  day: Day
-  tally: Tally
-  saved: string
-  usualHours: number[] | null
-  lastPuffAt: number | null
-  yesterday: DayStat | null
-}
-
-/** The user's data as the rules see it. The past is behind functions, so it is read only when asked for. */
+/** The user's data as rules and screens see it. The past is behind functions, so it is read only when asked for. */
 export interface Tracker {
   today: Day
+  /** The first day that is not finished. It is today, but for a flight west or a date before the set-up day. */
+  planDay: Day
   todayLog: DayLog
   profile: Profile
+  /** The week of `planDay`. */
   week: Week
-  summary: Summary
+  progress: Progress
+  earned: Earned
   logOn: (day: Day) => DayLog
+  digestOn: (day: Day) => DayDigest
   weekAt: (index: number) => Week
-  totalsAt: (index: number) => WeekTotals
-  /** Every day with something stored, oldest first. */
+  /** Every day with a stored log, oldest first. */
   storedDays: () => Day[]
+}
+
+export function finishedDays({ planDay, digestOn }: Pick<Tracker, 'planDay' | 'digestOn'>, week: Week): DatedDigest[] {
+  return daysOf(week).filter(day => day < planDay).map(day => ({ ...digestOn(day), day }))
 }
 
 /** Null for a day outside the plan. */
 export function budgetFor(tracker: Tracker, day: Day): number | null {
   const index = weekIndexOn(day, tracker.profile.startDay)
-  return index < 1 || day > tracker.today ? null : budgetOn(tracker.weekAt(index), day)
+  return index < 1 || day > tracker.planDay ? null : budgetOn(tracker.weekAt(index), day)
 }
 
-export function todayBudget({ week, today }: Tracker): number {
-  return budgetOn(week, today)
+export function todayBudget({ week, planDay }: Tracker): number {
+  return budgetOn(week, planDay)
 }
 
 export function todayStat(tracker: Tracker): DayStat {

@@ -1,7 +1,7 @@
 import type { Day } from './day'
 import type { Tracker } from './tracker'
 import { daysFrom } from './day'
-import { puffsByHour } from './day-stat'
+import { emptyHours } from './day-digest'
 
 interface TriggerShare {
   triggerId: string
@@ -18,18 +18,16 @@ export interface TriggerInsights {
 
 /** Over the days from `first` to today. */
 export function insightsOf(tracker: Tracker, first: Day): TriggerInsights {
-  const entries = daysFrom(first, Math.max(0, tracker.today - first + 1)).flatMap(day => tracker.logOn(day).entries)
   const byTrigger = new Map<string, number>()
+  const hours = emptyHours()
   let puffs = 0
-  let untagged = 0
-  for (const { triggerId, count } of entries) {
-    puffs += count
-    if (triggerId === null)
-      untagged += count
-    else byTrigger.set(triggerId, (byTrigger.get(triggerId) ?? 0) + count)
+  for (const digest of daysFrom(first, Math.max(0, tracker.today - first + 1)).map(tracker.digestOn)) {
+    puffs += digest.total
+    digest.hours.forEach((count, hour) => (hours[hour]! += count))
+    digest.triggers.forEach(({ id, puffs: tagged }) => byTrigger.set(id, (byTrigger.get(id) ?? 0) + tagged))
   }
   const shares = [...byTrigger]
     .map(([triggerId, tagged]) => ({ triggerId, puffs: tagged }))
     .sort((one, other) => other.puffs - one.puffs)
-  return { puffs, untagged, shares, hours: puffsByHour(entries) }
+  return { puffs, untagged: shares.reduce((left, share) => left - share.puffs, puffs), shares, hours }
 }

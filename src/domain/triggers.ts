@@ -11,9 +11,11 @@ export interface Trigger {
   /** Null for a built-in trigger, whose name follows the language. */
   name: string | null
   archived: boolean
+  /** The user's own line about what they will do instead. */
+  intention: string | null
 }
 
-export const DEFAULT_TRIGGERS: Trigger[] = BUILT_IN_TRIGGERS.map(id => ({ id, name: null, archived: false }))
+export const DEFAULT_TRIGGERS: Trigger[] = BUILT_IN_TRIGGERS.map(id => ({ id, name: null, archived: false, intention: null }))
 
 export function isBuiltIn(id: string): id is BuiltInTrigger {
   return (BUILT_IN_TRIGGERS as readonly string[]).includes(id)

@@ -1,8 +1,9 @@
-import type { Step, Terms } from './budget'
+import type { Terms } from './budget'
 import type { Day } from './day'
-import type { DayStat } from './day-stat'
-import { nextStep, usageOf } from './budget'
+import type { DatedStat } from './day-stat'
+import type { Decision } from './decision'
 import { addDays, DAYS_IN_WEEK, daysFrom } from './day'
+import { decideBudget } from './decision'
 
 export interface Week {
   index: number
@@ -11,7 +12,9 @@ export interface Week {
   budgets: number[]
   terms: Terms
   /** How the rule set this week. Week 1 has none. */
-  step: Step | null
+  decision: Decision | null
+  /** The day on which the user last chose a level. */
+  chosenOn: Day | null
 }
 
 export type WeekKind = 'normal' | 'hold' | 'maintaining'
@@ -44,22 +47,37 @@ export function budgetOn(week: Week, day: Day): number {
 export function kindOf(week: Week): WeekKind {
   if (budgetOf(week) <= week.terms.goal)
     return 'maintaining'
-  return week.step?.isHold ? 'hold' : 'normal'
+  return week.decision?.isHold ? 'hold' : 'normal'
 }
 
 export function firstWeek(startDay: Day, terms: Terms): Week {
-  return { index: 1, startDay, budgets: everyDay(terms.baseline), terms, step: null }
+  return { index: 1, startDay, budgets: everyDay(terms.baseline), terms, decision: null, chosenOn: null }
 }
 
-export function stepAfter(week: Week, days: readonly DayStat[], terms: Terms): Step {
-  return nextStep(week.index + 1, budgetOf(week), usageOf(days), terms)
+/** After a chosen level, only the days from that choice on say how it went. */
+export function daysThatDecide<Stat extends DatedStat>(week: Week, days: readonly Stat[]): Stat[] {
+  return days.filter(({ day }) => day >= (week.chosenOn ?? week.startDay))
 }
 
-export function weekAfter(week: Week, days: readonly DayStat[], terms: Terms): Week {
-  const step = stepAfter(week, days, terms)
-  return { index: week.index + 1, startDay: addDays(week.startDay, DAYS_IN_WEEK), budgets: everyDay(step.budget), terms, step }
+export function decisionAfter(week: Week, days: readonly DatedStat[], terms: Terms): Decision {
+  return decideBudget(week.index + 1, budgetOf(week), daysThatDecide(week, days), terms)
+}
+
+export function weekAfter(week: Week, days: readonly DatedStat[], terms: Terms): Week {
+  const decision = decisionAfter(week, days, terms)
+  const startDay = addDays(week.startDay, DAYS_IN_WEEK)
+  return { index: week.index + 1, startDay, budgets: everyDay(decision.budget), terms, decision, chosenOn: null }
 }
 
 export function withLevel(week: Week, level: number, from: Day): Week {
   return { ...week, budgets: week.budgets.map((budget, position) => (week.startDay + position < from ? budget : level)) }
+}
+
+export function withChosenLevel(week: Week, level: number, from: Day): Week {
+  return { ...withLevel(week, level, from), chosenOn: from }
+}
+
+/** A later decision, such as a recalculation, replaces a level that was chosen before it. */
+export function withDecision(week: Week, decision: Decision, from: Day): Week {
+  return { ...withLevel(week, decision.budget, from), decision, chosenOn: null }
 }

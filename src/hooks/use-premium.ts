@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/domain/day'
-import { isPremium } from '@/stores/premium-actions'
+import { isPremium } from '@/domain/entitlement'
 import { useNow } from './use-now'
 import { useRecord } from './use-record'
 

@@ -1,7 +1,7 @@
-import type { Saved } from '@/stores/saved-store'
-import { useSaved } from '@/stores/saved-store'
+import type { Records } from '@/stores/repository'
+import { useTrackerStore } from '@/stores/tracker-store'
 
 /** One of the small records that are held in memory whole. */
-export function useRecord<Name extends keyof Saved>(name: Name): Saved[Name] {
-  return useSaved(saved => saved[name])
+export function useRecord<Name extends keyof Records>(name: Name): Records[Name] {
+  return useTrackerStore(state => state.records[name])
 }

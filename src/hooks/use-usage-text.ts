@@ -1,4 +1,4 @@
-import type { WeekResult } from '@/domain/outlook'
+import type { WeekResult } from '@/domain/week-results'
 import { useTranslation } from 'react-i18next'
 import { averageOf } from '@/domain/budget'
 import { budgetOf } from '@/domain/week'

@@ -1,6 +1,7 @@
-import type { Moment, WallTime } from '@/domain/day'
+import type { Moment } from '@/domain/day'
+import type { Clock } from '@/domain/entry-rules'
 import { getCalendars } from 'expo-localization'
-import { MINUTE_MS, momentAt } from '@/domain/day'
+import { MINUTE_MS } from '@/domain/day'
 
 /** Offsets change only on the quarter hour, so one look-up serves many taps. */
 const OFFSET_STEP_MS = 15 * MINUTE_MS
@@ -53,6 +54,6 @@ export function now(): Moment {
   return { at, offset: offsetAt(at) }
 }
 
-export function momentHere(wall: WallTime): Moment {
-  return momentAt(wall, offsetAt)
+export function clock(): Clock {
+  return { now: now(), offsetAt }
 }

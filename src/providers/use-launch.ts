@@ -37,7 +37,7 @@ export function useLaunch(): boolean {
     launch()
     clearExports().catch(console.warn)
     // Leaving is the last chance for a write that has not succeeded yet.
-    const stops = [onBackground(commit), onForeground(returnToForeground), everyMinute(followClock), onOutsideWrite(followOutsideChange)]
+    const stops = [onBackground(() => commit()), onForeground(returnToForeground), everyMinute(followClock), onOutsideWrite(followOutsideChange)]
     return () => stops.forEach(stop => stop())
   }, [])
 

@@ -17,7 +17,7 @@ export async function buildCsv(
   let rowsInSlice = 0
   for (const [position, day] of days.entries()) {
     const { entries } = tracker.logOn(day)
-    parts.push(csvRows(entries, triggerName, delimiter))
+    parts.push(csvRows(day, entries, triggerName, delimiter))
     rowsInSlice += entries.length
     if (rowsInSlice >= ROWS_PER_SLICE) {
       rowsInSlice = 0

@@ -2,7 +2,7 @@ import { isoDate } from '@/domain/day'
 import { now } from '@/lib/clock'
 import { deleteExportedFiles, shareCsv } from '@/lib/export-file'
 import { reminders } from '@/lib/reminders'
-import { wipeRecords } from '@/lib/storage/records'
+import { wipeStore } from '@/lib/storage/store'
 import { buildCsv } from './csv-builder'
 import { launch } from './lifecycle'
 import { closeSheet } from './sheet-store'
@@ -22,11 +22,14 @@ export async function clearExports(): Promise<void> {
 export async function deleteAllData(): Promise<void> {
   closeSheet()
   hideToast()
-  try {
-    wipeRecords()
+  // Each part goes ahead whether or not another fails.
+  const wipe = async (): Promise<void> => {
+    try {
+      wipeStore()
+    }
+    finally {
+      launch()
+    }
   }
-  finally {
-    launch()
-  }
-  await Promise.all([reminders.cancel(), clearExports()])
+  await Promise.all([wipe(), reminders.cancel(), clearExports()])
 }

@@ -1,67 +1,62 @@
-import type { Terms } from '@/domain/budget'
-import type { Answers, Profile } from '@/domain/profile'
-import { dayOf } from '@/domain/day'
-import { isRealDay } from '@/domain/plan-clock'
+import type { Answers } from '@/domain/profile'
+import { countsAsOpen } from '@/domain/changes'
+import { dayOf, MIDNIGHT } from '@/domain/day'
 import { createProfile } from '@/domain/profile'
-import { weekStartOf } from '@/domain/week'
 import { now, refreshZone } from '@/lib/clock'
-import { phoneCurrency } from '@/lib/region'
-import { KEYS, storedWeeks } from '@/lib/storage/keys'
-import { openRecords, read, reloadRecords, write } from '@/lib/storage/records'
-import { commit } from '@/lib/storage/writer'
+import { onDamageFound, read } from '@/lib/storage/records'
+import { isFromNewerApp, prepareStore } from '@/lib/storage/store'
 import { resetLogSession } from './log-session'
 import { clearFreshMilestones } from './milestone-store'
-import { startPlan } from './rollover'
-import { loadSaved } from './saved-store'
-import { openTracker, publish, trackerAt, useTrackerStore } from './tracker-store'
+import { recoverPlan, startPlan } from './plan-start-actions'
+import { readStored } from './repository'
+import { publish, trackerAt, update, useTrackerStore, writeLog } from './tracker-store'
 
-/** Every week holds its terms and its date, which is enough to carry on if the profile is damaged. */
-function profileFromWeeks(): Profile | undefined {
-  const planned = read(KEYS.planClock)?.week ?? Infinity
-  for (const index of storedWeeks().filter(stored => stored <= planned)) {
-    const week = read(KEYS.week(index))
-    if (week) {
-      const profile = createProfile(answersWith(week.terms), weekStartOf(2 - index, week.startDay))
-      write(KEYS.profile, profile)
-      return profile
-    }
-  }
-}
+let repair: ReturnType<typeof setTimeout> | undefined
 
-function answersWith(terms: Terms): Answers {
-  return {
-    terms,
-    deviceType: 'other',
-    cost: null,
-    currency: phoneCurrency(),
-    reminderTime: null,
-    disclaimerAcceptedAt: Date.now(),
-  }
-}
+// Any transaction sets aside what was found, so an empty one is enough.
+onDamageFound(() => {
+  clearTimeout(repair)
+  repair = setTimeout(() => update(recoverPlan))
+})
 
-function openApp(profile: Profile): void {
-  openTracker(profile, now(), { isAppOpen: true })
-}
-
-export function launch(): void {
+/** False, with the app closed to any change, if a newer version made the store. */
+function reload(): boolean {
   refreshZone()
   resetLogSession()
+  const isNewer = isFromNewerApp()
+  if (isNewer)
+    useTrackerStore.setState({ phase: 'newerFormat', tracker: null })
+  else if (useTrackerStore.getState().phase === 'newerFormat')
+    useTrackerStore.setState({ phase: 'starting' })
+  return !isNewer
+}
+
+/** Makes the store ready for actions. It is not an app open. */
+export function loadStore(): void {
   clearFreshMilestones()
-  if (!openRecords())
-    return useTrackerStore.setState({ phase: 'newerFormat', tracker: null })
-  loadSaved()
-  const profile = read(KEYS.profile) ?? profileFromWeeks()
-  if (profile)
-    return openApp(profile)
-  commit()
-  useTrackerStore.setState({ phase: 'onboarding', tracker: null })
+  if (reload()) {
+    prepareStore()
+    update(recoverPlan)
+  }
 }
 
 export function returnToForeground(): void {
   refreshZone()
-  const { tracker } = useTrackerStore.getState()
-  if (tracker)
-    openApp(tracker.profile)
+  if (!useTrackerStore.getState().tracker)
+    return
+  const tracker = trackerAt(now())
+  const { today, todayLog } = tracker
+  if (countsAsOpen(readStored(read)!, tracker))
+    update(transaction => writeLog(transaction, today, { ...todayLog, opened: true }, today))
+}
+
+export function launch(): void {
+  loadStore()
+  returnToForeground()
+}
+
+export function finishOnboarding(answers: Answers): void {
+  update(transaction => startPlan(transaction, createProfile(answers, dayOf(now(), MIDNIGHT))))
 }
 
 /** Rolls the day over if it has ended with the app open. That is not an app open. */
@@ -73,24 +68,9 @@ export function followClock(): void {
 
 /** Shows what another browser tab saved, so that the next tap here does not write over it. */
 export function followOutsideChange(): void {
-  reloadRecords()
-  resetLogSession()
-  const [profile, summary] = [read(KEYS.profile), read(KEYS.summary)]
-  if (!profile || !summary)
-    return launch()
-  loadSaved()
-  publish(profile, summary, summary.day)
-}
-
-export function finishOnboarding(answers: Answers): void {
-  const moment = now()
-  openTracker(startPlan(answers, moment), moment)
-}
-
-/** For a plan that was set up while the clock was ahead. Entries stay where they are. */
-export function restartPlanToday(): void {
-  const moment = now()
-  // A date such as 1970 cannot be the right one, and starting from it would throw the real plan away.
-  if (isRealDay(dayOf(moment)))
-    openTracker(startPlan(trackerAt(moment).profile, moment), moment)
+  if (!reload())
+    return
+  if (readStored(read)?.checkpoint)
+    publish(now())
+  else loadStore()
 }

@@ -1,116 +1,70 @@
 import type { Problem } from '@/domain/checked'
-import type { Day, WallTime } from '@/domain/day'
-import type { DayLog, DayMark, Entry } from '@/domain/day-log'
-import type { Tracker } from '@/domain/tracker'
-import { dayOf } from '@/domain/day'
-import {
-  addEntry,
-  addTap,
-  checkEntryCount,
-  checkEntryTime,
-  earliestLoggableDay,
-  newestEntry,
-  puffsIn,
-  setMark,
-  setTotal,
-  takeBackLast,
-} from '@/domain/day-log'
-import { momentHere, now } from '@/lib/clock'
-import { useLogSession } from './log-session'
-import { apply, trackerAt } from './tracker-store'
+import type { Day, DayTime } from '@/domain/day'
+import type { DayMark } from '@/domain/day-log'
+import { addEntry, putEntry, setMark, setTotal, tapEntry } from '@/domain/day-log'
+import { checkDay, checkEntryCount, checkEntryTime, earliestDayToState, earliestLoggableDay, momentDuring } from '@/domain/entry-rules'
+import { clock, now } from '@/lib/clock'
+import { latestUndoStep, useLogSession } from './log-session'
+import { record, trackerAt } from './tracker-store'
+import { recordAddition } from './undo-actions'
 
 const NOON = 12 * 60
+const FIRST_LOG = { logs: 1 }
 
 export interface BulkLog {
   count: number
   /** Null is the moment of saving. */
-  time: WallTime | null
+  time: DayTime | null
   triggerId: string | null
-}
-
-export interface Undone {
-  day: Day
-  puffs: number
-  /** What the day is left with. */
-  total: number
-  /** Whole entries that were removed, so that they can be put back. */
-  entries: Entry[]
-  /** The day's mark before the undo, to be put back with them. */
-  mark: DayMark | null
-}
-
-function saveAddition(tracker: Tracker, day: Day, log: DayLog, tappedAt: number | null): void {
-  const before = tracker.logOn(day)
-  apply(tracker, { logs: [[day, log]] })
-  const { additions } = useLogSession.getState()
-  const added
-    = puffsIn(log.entries) > puffsIn(before.entries) ? [{ day, clearedMark: before.mark === log.mark ? null : before.mark }] : []
-  useLogSession.setState({
-    additions: [...additions, ...added],
-    previousTap: tappedAt === null ? null : { day, at: tappedAt },
-    tagTarget: tappedAt === null ? null : { day, id: newestEntry(log)!.id, since: tappedAt },
-  })
 }
 
 /** Logs one puff, and has saved it when it returns. Gives today's new total. */
 export function logPuff(): number {
   const moment = now()
   const tracker = trackerAt(moment)
+  const { today: day, todayLog } = tracker
   const { previousTap } = useLogSession.getState()
-  const log = addTap(tracker.todayLog, moment, previousTap?.day === tracker.today ? previousTap.at : null)
-  saveAddition(tracker, tracker.today, log, moment.at)
-  return puffsIn(log.entries)
+  const entry = tapEntry(todayLog, moment, previousTap?.day === day ? previousTap : null)
+  const log = putEntry(todayLog, entry)
+  record(tracker, { logs: [[day, log]], measures: FIRST_LOG })
+  useLogSession.setState({
+    previousTap: { day, id: entry.id, at: moment.at },
+    tagTarget: { day, id: entry.id, since: moment.at },
+    undoStep: { change: { counts: [{ day, entry, puffs: 1 }], statements: [] }, madeOn: day, earlier: latestUndoStep(day) },
+  })
+  return log.total
 }
 
 export function logSeveral({ count, time, triggerId }: BulkLog): Problem | undefined {
-  const { problem: countProblem } = checkEntryCount(count)
-  if (countProblem)
-    return countProblem
-  const moment = now()
-  const tracker = trackerAt(moment)
-  const { value: when, problem } = checkEntryTime(time ? momentHere(time) : moment, moment, earliestLoggableDay(tracker.today))
-  if (when) {
-    const day = dayOf(when)
-    saveAddition(tracker, day, addEntry(tracker.logOn(day), { ...when, count, triggerId, kind: 'bulk' }, moment.at), null)
-  }
+  const here = clock()
+  const tracker = trackerAt(here.now)
+  const day = time?.day ?? tracker.today
+  const moment = time ? momentDuring(time, tracker.profile.dayEnd, here) : here.now
+  const problem = checkEntryCount(count).problem ?? checkEntryTime(moment, day, here.now, earliestLoggableDay(tracker.today)).problem
+  if (!problem)
+    recordAddition(tracker, [[day, addEntry(tracker.logOn(day), { ...moment, count, triggerId, kind: 'bulk' }, here.now.at)]])
   return problem
 }
 
 export function setDayTotal(day: Day, total: number): Problem | undefined {
-  const moment = now()
-  const tracker = trackerAt(moment)
-  const when = checkEntryTime(
-    day === tracker.today ? moment : momentHere({ day, minute: NOON }),
-    moment,
-    earliestLoggableDay(tracker.today),
-  )
-  if (when.problem)
-    return when.problem
-  const { value: log, problem } = setTotal(tracker.logOn(day), total, when.value, moment.at)
+  const here = clock()
+  const tracker = trackerAt(here.now)
+  const { problem: dayProblem } = checkDay(day, tracker.today, earliestDayToState(tracker))
+  if (dayProblem)
+    return dayProblem
+  // The moment only sorts these puffs among the others. It is never shown.
+  const moment = day === tracker.today ? here.now : momentDuring({ day, minute: NOON }, tracker.profile.dayEnd, here)
+  const { value: log, problem } = setTotal(tracker.logOn(day), total, moment, here.now.at)
   if (log)
-    saveAddition(tracker, day, log, null)
+    recordAddition(tracker, [[day, log]])
   return problem
 }
 
-export function markDay(day: Day, mark: DayMark | null): void {
+export function markDays(days: readonly Day[], mark: DayMark | null): void {
   const tracker = trackerAt(now())
-  apply(tracker, { logs: [[day, setMark(tracker.logOn(day), mark)]] })
+  record(tracker, { logs: days.map(day => [day, setMark(tracker.logOn(day), mark)]) })
 }
 
-/** Takes back the last tap, bulk log or day total. Null if there is none. */
-export function undoLast(): Undone | null {
-  const moment = now()
-  const tracker = trackerAt(moment)
-  const { additions } = useLogSession.getState()
-  const { day, clearedMark } = additions.at(-1) ?? { day: tracker.today, clearedMark: null }
-  const before = tracker.logOn(day)
-  if (before.entries.length === 0)
-    return null
-  const after = takeBackLast(before, moment.at)
-  apply(tracker, { logs: [[day, setMark(after, after.mark ?? clearedMark)]] })
-  useLogSession.setState({ additions: additions.slice(0, -1), previousTap: null, tagTarget: null })
-  const kept = new Set(after.entries.map(entry => entry.id))
-  const total = puffsIn(after.entries)
-  const entries = before.entries.filter(entry => !kept.has(entry.id))
-  return { day, puffs: puffsIn(before.entries) - total, total, entries, mark: before.mark }
+export function markDay(day: Day, mark: DayMark | null): void {
+  markDays([day], mark)
 }

@@ -1,10 +1,6 @@
-import type { Day } from '@/domain/day'
-import type { Measures, Milestone } from '@/domain/milestones'
-import type { Summary } from '@/domain/tracker'
-import Big from 'big.js'
+import type { Earned, Milestone } from '@/domain/milestones'
 import { create } from 'zustand'
-import { newlyEarned } from '@/domain/milestones'
-import { stageSaved, useSaved } from './saved-store'
+import { MILESTONES } from '@/domain/milestones'
 
 /** Milestones that were earned and not yet announced. */
 export const useFreshMilestones = create<{ milestones: Milestone[] }>(() => ({ milestones: [] }))
@@ -13,16 +9,8 @@ export function clearFreshMilestones(): void {
   useFreshMilestones.setState({ milestones: [] })
 }
 
-export function measuresOfSummary({ tally: { lastBreak, lastConfirmedDay, avoided, ...counts }, saved }: Summary): Measures {
-  return { ...counts, saved: new Big(saved).round(2).toNumber() }
-}
-
-/** Stages whatever `measures` earn, to be saved with the action that earned it. */
-export function award(measures: Measures, today: Day): void {
-  const { earned } = useSaved.getState()
-  const fresh = newlyEarned(earned, measures)
-  if (fresh.length === 0)
-    return
-  stageSaved('earned', { ...earned, ...Object.fromEntries(fresh.map(({ key }) => [key, today])) })
-  useFreshMilestones.setState(({ milestones }) => ({ milestones: [...milestones, ...fresh] }))
+export function announceMilestones(before: Earned, after: Earned): void {
+  const fresh = before === after ? [] : MILESTONES.filter(({ key }) => key in after && !(key in before))
+  if (fresh.length > 0)
+    useFreshMilestones.setState(({ milestones }) => ({ milestones: [...milestones, ...fresh] }))
 }

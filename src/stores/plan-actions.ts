@@ -1,64 +1,85 @@
 import type { Terms } from '@/domain/budget'
 import type { Day } from '@/domain/day'
-import type { DayLog } from '@/domain/day-log'
+import type { DatedLog } from '@/domain/day-log'
+import type { Answer } from '@/domain/decision'
 import type { CostDetails, Profile } from '@/domain/profile'
-import type { PromptKind } from '@/domain/prompts'
+import type { Answered, PromptKind } from '@/domain/prompts'
 import type { LeftOut } from '@/domain/review'
 import type { Tracker } from '@/domain/tracker'
-import { setMark } from '@/domain/day-log'
-import { withCost } from '@/domain/profile'
+import { withEndHour } from '@/domain/day'
+import { withCost, withTerms } from '@/domain/profile'
 import { LEVEL_PROMPTS, promptOf } from '@/domain/prompts'
+import { changesForAnswer } from '@/domain/question'
 import { recalculate } from '@/domain/review'
-import { withLevel } from '@/domain/week'
+import { withChosenLevel, withDecision } from '@/domain/week'
 import { now } from '@/lib/clock'
-import { commit } from '@/lib/storage/writer'
-import { stageSaved, useSaved } from './saved-store'
-import { apply, trackerAt } from './tracker-store'
+import { KEYS } from '@/lib/storage/keys'
+import { currentRecords, record, saveRecord, trackerAt, update } from './tracker-store'
 
-function stageAnswers(tracker: Tracker, kinds: readonly PromptKind[]): void {
+function withPromptsAnswered(tracker: Tracker, kinds: readonly PromptKind[]): Answered {
   const occasions = kinds.flatMap(kind => promptOf(kind, tracker) ?? []).map(({ kind, occasion }) => [kind, occasion])
-  stageSaved('answered', { ...useSaved.getState().answered, ...Object.fromEntries(occasions) })
+  return { ...currentRecords().answered, ...Object.fromEntries(occasions) }
 }
 
 export function dismissPrompt(kind: PromptKind): void {
-  stageAnswers(trackerAt(now()), [kind])
-  commit()
+  saveRecord('answered', withPromptsAnswered(trackerAt(now()), [kind]))
 }
 
-function changeProfile(change: (tracker: Tracker) => Profile): void {
+function changePlan(change: (tracker: Tracker) => Profile): void {
   const tracker = trackerAt(now())
-  apply(tracker, { profile: change(tracker) })
+  record(tracker, { profile: change(tracker) })
+}
+
+/** For settings that no week or saving rests on. */
+function changeSettings(change: (profile: Profile) => Partial<Profile>): void {
+  const { profile } = trackerAt(now())
+  update(({ write }) => write(KEYS.profile, { ...profile, ...change(profile) }))
 }
 
 /** Takes effect when the next week is planned. */
 export function changeTerms(changes: Partial<Terms>): void {
-  changeProfile(({ profile }) => ({ ...profile, terms: { ...profile.terms, ...changes } }))
+  changePlan(({ profile, week }) => withTerms(profile, { ...profile.terms, ...changes }, week.index + 1))
 }
 
 export function changeCosts({ cost, ...details }: CostDetails, { correctsEarlierWeeks = false } = {}): void {
-  changeProfile(({ profile, week }) => ({ ...withCost(profile, cost, correctsEarlierWeeks ? 1 : week.index), ...details }))
+  changePlan(({ profile, week }) => ({ ...withCost(profile, cost, correctsEarlierWeeks ? 1 : week.index), ...details }))
 }
 
 export function saveReminderTime(reminderTime: string | null): void {
-  changeProfile(({ profile }) => ({ ...profile, reminderTime }))
+  changeSettings(() => ({ reminderTime }))
 }
 
-/** "Continue from here": sets this week's budget from today on. */
+/** Moves no entry. */
+export function setDayEndHour(hour: number): void {
+  changeSettings(({ dayEnd }) => ({ dayEnd: withEndHour(dayEnd, hour, now()) }))
+}
+
+/** Sets this week's budget from today on. */
 export function chooseLevel(level: number): void {
   const tracker = trackerAt(now())
-  stageAnswers(tracker, LEVEL_PROMPTS)
-  apply(tracker, { week: withLevel(tracker.week, level, tracker.summary.day) })
+  const { week, planDay, profile } = tracker
+  const answered = withPromptsAnswered(tracker, LEVEL_PROMPTS)
+  const changes = { week: withChosenLevel(week, level, planDay), profile: { ...profile, hasCollapsedBudget: false } }
+  record(tracker, changes, ({ write }) => write(KEYS.answered, answered))
+}
+
+/** Answers, or answers again, whether last week's light days were complete. */
+export function answerQuestion(answer: Answer): void {
+  const tracker = trackerAt(now())
+  const changes = changesForAnswer(tracker, answer)
+  if (changes)
+    record(tracker, changes)
 }
 
 /** Saves which of last week's days are left out, and takes the budget that follows from today on. */
 export function takeRecalculation(leftOut: LeftOut = {}): void {
   const tracker = trackerAt(now())
-  const step = recalculate(tracker, leftOut)
-  if (!step)
+  const decision = recalculate(tracker, leftOut)
+  if (!decision)
     return
-  const logs = Object.entries(leftOut).map(([key, isLeftOut]): [Day, DayLog] => {
+  const logs = Object.entries(leftOut).map(([key, isLeftOut = false]): DatedLog => {
     const day = Number(key) as Day
-    return [day, setMark(tracker.logOn(day), isLeftOut ? 'notFullyLogged' : null)]
+    return [day, { ...tracker.logOn(day), isLeftOut }]
   })
-  apply(tracker, { logs, week: { ...withLevel(tracker.week, step.budget, tracker.summary.day), step } })
+  record(tracker, { logs, week: withDecision(tracker.week, decision, tracker.planDay) })
 }

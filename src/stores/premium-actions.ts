@@ -1,17 +1,13 @@
-import type { Billing, Entitlement } from '@/lib/billing/types'
+import type { Billing } from '@/lib/billing/types'
 import { billing } from '@/lib/billing'
-import { save, useSaved } from './saved-store'
-
-export function isPremium({ premium, expiresAt }: Entitlement, now: number): boolean {
-  return premium && now < (expiresAt ?? 0)
-}
+import { currentRecords, saveRecord } from './tracker-store'
 
 /** No answer from the store leaves the cached entitlement in force. */
 export async function refreshEntitlement(): Promise<void> {
   const answer = await billing.entitlement()
-  const cached = useSaved.getState().entitlement
+  const cached = currentRecords().entitlement
   if (answer && (answer.premium !== cached.premium || answer.expiresAt !== cached.expiresAt))
-    save('entitlement', answer)
+    saveRecord('entitlement', answer)
 }
 
 export async function buyPremium(): ReturnType<Billing['purchase']> {

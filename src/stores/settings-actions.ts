@@ -1,11 +1,11 @@
 import type { Contact } from '@/domain/profile'
 import type { Preferences } from '@/lib/storage/keys'
-import { save, useSaved } from './saved-store'
+import { currentRecords, saveRecord } from './tracker-store'
 
 export function setPreferences(changes: Partial<Preferences>): void {
-  save('preferences', { ...useSaved.getState().preferences, ...changes })
+  saveRecord('preferences', { ...currentRecords().preferences, ...changes })
 }
 
 export function setContact(contact: Contact | null): void {
-  save('contact', contact)
+  saveRecord('contact', contact)
 }

@@ -1,35 +1,24 @@
 import type { Day } from '@/domain/day'
-import type { Entry } from '@/domain/day-log'
-import { tagEntries } from '@/domain/day-log'
+import type { DayLog, Entry } from '@/domain/day-log'
+import { findEntry, tagEntries } from '@/domain/day-log'
 import { runAround } from '@/domain/runs'
 import { now } from '@/lib/clock'
-import { logOn } from './books'
 import { extendTagWindow, useLogSession } from './log-session'
-import { apply, trackerAt } from './tracker-store'
+import { record, trackerAt } from './tracker-store'
 
 export function tag(day: Day, entries: readonly Entry[], triggerId: string | null): void {
   const moment = now()
   const tracker = trackerAt(moment)
-  apply(tracker, {
-    logs: [
-      [
-        day,
-        tagEntries(
-          tracker.logOn(day),
-          entries.map(entry => entry.id),
-          triggerId,
-          moment.at,
-        ),
-      ],
-    ],
-  })
+  const log = tagEntries(tracker.logOn(day), entries.map(({ id }) => id), triggerId, moment.at)
+  record(tracker, { logs: [[day, log]], measures: { tags: Number(triggerId !== null) } })
 }
 
-function retagTarget(change: (day: Day, entry: Entry) => void): void {
+function retagTarget(change: (day: Day, entry: Entry, log: DayLog) => void): void {
   const { tagTarget } = useLogSession.getState()
-  const entry = tagTarget && logOn(tagTarget.day).entries.findLast(({ id }) => id === tagTarget.id)
+  const log = tagTarget && trackerAt(now()).logOn(tagTarget.day)
+  const entry = log && findEntry(log, tagTarget.id)
   if (entry) {
-    change(tagTarget.day, entry)
+    change(tagTarget.day, entry, log)
     extendTagWindow()
   }
 }
@@ -40,5 +29,5 @@ export function toggleTag(triggerId: string): void {
 }
 
 export function spreadTagOverRun(): void {
-  retagTarget((day, entry) => tag(day, runAround(logOn(day).entries, entry.id), entry.triggerId))
+  retagTarget((day, entry, log) => tag(day, runAround(log.entries, entry.id), entry.triggerId))
 }

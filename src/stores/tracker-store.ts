@@ -1,92 +1,134 @@
+import type { Records } from './repository'
+import type { Changes } from '@/domain/changes'
 import type { Day, Moment } from '@/domain/day'
 import type { DayLog } from '@/domain/day-log'
-import type { Profile } from '@/domain/profile'
-import type { Summary, Tracker } from '@/domain/tracker'
-import type { Week } from '@/domain/week'
+import type { Count } from '@/domain/rollover'
+import type { Tracker } from '@/domain/tracker'
+import type { Transaction } from '@/lib/storage/transaction'
 import { create } from 'zustand'
+import { recount, weeksToKeep } from '@/domain/changes'
 import { dayOf } from '@/domain/day'
-import { measuresOfLog } from '@/domain/milestones'
-import { isRealDay } from '@/domain/plan-clock'
-import { weekIndexOn } from '@/domain/week'
-import { KEYS, storedDays } from '@/lib/storage/keys'
-import { read, write } from '@/lib/storage/records'
-import { commit } from '@/lib/storage/writer'
-import { logOn, retotal, totalsAt, weekAt } from './books'
-import { award, measuresOfSummary } from './milestone-store'
-import { recordOpen, rollOver, startPlan } from './rollover'
+import { digestOf } from '@/domain/day-digest'
+import { withAwards } from '@/domain/milestones'
+import { rollOver } from '@/domain/rollover'
+import { earnedIn, trackerOf } from '@/domain/stored'
+import { now } from '@/lib/clock'
+import { KEYS } from '@/lib/storage/keys'
+import { read } from '@/lib/storage/records'
+import { transact } from '@/lib/storage/transaction'
+import { announceMilestones } from './milestone-store'
+import { DEFAULT_RECORDS, readRecords, readStored, RECORD_KEYS } from './repository'
 
 interface TrackerState {
   phase: 'starting' | 'onboarding' | 'tracking' | 'newerFormat'
   /** A new object after every change. Null outside the tracking phase. */
   tracker: Tracker | null
+  records: Records
 }
 
-export interface Changes {
-  logs?: [Day, DayLog][]
-  profile?: Profile
-  week?: Week
+type Action = (transaction: Transaction) => void
+
+export const useTrackerStore = create<TrackerState>(() => ({ phase: 'starting', tracker: null, records: DEFAULT_RECORDS }))
+
+/** Shows what is stored, as of `moment`. */
+export function publish(moment: Moment): void {
+  const stored = readStored(read)
+  const tracker = stored?.checkpoint ? trackerOf(stored, stored.checkpoint, dayOf(moment, stored.profile.dayEnd)) : null
+  useTrackerStore.setState({ phase: tracker ? 'tracking' : 'onboarding', tracker, records: readRecords(read) })
 }
 
-export const useTrackerStore = create<TrackerState>(() => ({ phase: 'starting', tracker: null }))
-
-export function publish(profile: Profile, summary: Summary, today: Day): Tracker {
-  const books = { profile, openDay: summary.day }
-  const week = weekAt(books, weekIndexOn(summary.day, profile.startDay))
-  // A screen may still hold this tracker after Delete all data. Rebuilding its weeks would bring the plan back.
-  const isDeleted = (): boolean => !read(KEYS.profile)
-  const tracker: Tracker = {
-    today,
-    todayLog: logOn(today),
-    profile,
-    week,
-    summary,
-    logOn,
-    weekAt: index => (isDeleted() ? week : weekAt(books, index)),
-    totalsAt: index => (isDeleted() ? { days: [], tally: summary.tally } : totalsAt(books, index)),
-    storedDays,
-  }
-  commit()
-  useTrackerStore.setState({ phase: 'tracking', tracker })
-  return tracker
+function writeCount({ write }: Transaction, { checkpoint, digests }: Count): void {
+  digests.forEach(({ day, ...digest }) => write(KEYS.digest(day), digest))
+  write(KEYS.checkpoint, checkpoint)
 }
 
-export function openTracker(stored: Profile, now: Moment, { isAppOpen = false } = {}): Tracker {
-  const today = dayOf(now)
-  const isClockSetAtLast = !isRealDay(stored.startDay) && isRealDay(today)
-  const { profile, summary } = rollOver(isClockSetAtLast ? startPlan(stored, now) : stored, now)
-  if (isAppOpen)
-    recordOpen(profile, today)
-  award(measuresOfSummary(summary), today)
-  return publish(profile, summary, today)
+/**
+ * Runs `action`, brings the plan to `moment`, and commits and publishes both.
+ * No week or milestone is stored here, so whatever a clock alone did, a right clock undoes.
+ */
+export function update(action: Action = () => {}, moment = now()): void {
+  if (useTrackerStore.getState().phase === 'newerFormat')
+    return
+  const before = readStored(read)
+  transact((transaction) => {
+    action(transaction)
+    const stored = readStored(transaction.read)
+    const rollover = stored && rollOver(stored, moment)
+    if (rollover?.profile)
+      transaction.write(KEYS.profile, rollover.profile)
+    if (rollover)
+      writeCount(transaction, rollover)
+  })
+  publish(moment)
+  const { tracker } = useTrackerStore.getState()
+  if (before && tracker)
+    announceMilestones(earnedIn(before), tracker.earned)
 }
 
-/** The tracker for an action, rolled over first if the date has changed. */
-export function trackerAt(now: Moment): Tracker {
+/** The tracker for an action, rolled over first if the day has changed. */
+export function trackerAt(moment: Moment): Tracker {
+  const shown = useTrackerStore.getState().tracker
+  if (shown && shown.today !== dayOf(moment, shown.profile.dayEnd))
+    update(undefined, moment)
   const { tracker } = useTrackerStore.getState()
   if (!tracker)
     throw new Error('The plan is not set up yet')
-  return tracker.today === dayOf(now) ? tracker : openTracker(tracker.profile, now)
+  return tracker
 }
 
-/** Saves changes as one, with the totals and milestones that follow. A change to today's log alone is one write. */
-export function apply(tracker: Tracker, { logs = [], profile, week }: Changes): void {
-  for (const [day, log] of logs) {
-    write(KEYS.log(day), log)
-    award(measuresOfLog(log), tracker.today)
-  }
+/** Today has no digest, which keeps a tap to one write. */
+export function writeLog({ write, remove }: Transaction, day: Day, log: DayLog, today: Day): void {
+  write(KEYS.log(day), log)
+  if (day < today)
+    write(KEYS.digest(day), digestOf(log))
+  else remove(KEYS.digest(day))
+}
+
+function writeChanges(transaction: Transaction, tracker: Tracker, changes: Changes): void {
+  const { write } = transaction
+  const { logs = [], profile, week, measures = {} } = changes
+  const stored = readStored(read)!
+  for (const kept of [...weeksToKeep(stored, tracker, changes), ...(week ? [week] : [])]) write(KEYS.week(kept.startDay), kept)
+  logs.forEach(([day, log]) => writeLog(transaction, day, log, tracker.today))
   if (profile)
     write(KEYS.profile, profile)
-  if (week)
-    write(KEYS.week(week.index), week)
 
-  const books = { profile: profile ?? tracker.profile, openDay: tracker.summary.day }
-  // Of the days before the plan, only yesterday shows in the summary.
-  const firstTotalled = Math.min(books.profile.startDay, books.openDay - 1)
-  const finishedDays = logs.map(([day]) => day).filter(day => day >= firstTotalled && day < books.openDay)
-  let { summary } = tracker
-  if (profile || week || finishedDays.length > 0) {
-    summary = retotal(books, finishedDays)
-    award(measuresOfSummary(summary), tracker.today)
+  const count = recount(tracker, () => ({ ...readStored(transaction.read)!, earned: tracker.earned }), changes)
+  const provenToday = Object.entries(count?.checkpoint.proven ?? {}).map(([key, award]) => [key, { ...award, day: tracker.today }])
+  const proven = provenToday.length > 0 ? { ...tracker.earned, ...Object.fromEntries(provenToday) } : tracker.earned
+  const earned = withAwards(proven, measures, tracker.today, tracker.profile.currency)
+  if (earned !== stored.earned)
+    write(KEYS.earned, earned)
+  if (count)
+    writeCount(transaction, count)
+}
+
+/**
+ * Saves what the user logged or chose, as one change, with the weeks and milestones that now rest on it.
+ * `tracker` is what `trackerAt` just gave.
+ */
+export function record(tracker: Tracker, changes: Changes, alongside?: Action): void {
+  const written = transact((transaction) => {
+    writeChanges(transaction, tracker, changes)
+    alongside?.(transaction)
+  })
+  const { today, planDay } = tracker
+  const todayKey = KEYS.log(today)
+  // After a tap the past reads as it did, so what shows it need not look again.
+  if (written.length === 1 && written[0] === todayKey.name && today === planDay) {
+    useTrackerStore.setState({ tracker: { ...tracker, todayLog: read(todayKey)! } })
+    return
   }
-  publish(books.profile, summary, tracker.today)
+  const stored = readStored(read)!
+  const after = trackerOf(stored, stored.checkpoint!, today)
+  useTrackerStore.setState({ tracker: after, records: readRecords(read) })
+  announceMilestones(tracker.earned, after.earned)
+}
+
+export function saveRecord<Name extends keyof Records>(name: Name, value: Records[Name]): void {
+  update(({ write }) => write(RECORD_KEYS[name], value))
+}
+
+export function currentRecords(): Records {
+  return useTrackerStore.getState().records
 }

@@ -1,16 +1,13 @@
 import type { Trigger } from '@/domain/triggers'
-import { save, useSaved } from './saved-store'
+import { currentRecords, saveRecord } from './tracker-store'
 
 export function addTrigger(name: string): void {
-  const { triggers } = useSaved.getState()
+  const { triggers } = currentRecords()
   // The time keeps a new id apart from any that entries still carry after a damaged list was set aside.
   const id = `own-${triggers.length}-${Date.now().toString(36)}`
-  save('triggers', [...triggers, { id, name, archived: false }])
+  saveRecord('triggers', [...triggers, { id, name, archived: false, intention: null }])
 }
 
 export function changeTrigger(id: string, changes: Partial<Omit<Trigger, 'id'>>): void {
-  save(
-    'triggers',
-    useSaved.getState().triggers.map(trigger => (trigger.id === id ? { ...trigger, ...changes } : trigger)),
-  )
+  saveRecord('triggers', currentRecords().triggers.map(trigger => (trigger.id === id ? { ...trigger, ...changes } : trigger)))
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { addDays, clockText, dayFromIso, dayOf, isoDate, minuteFromClockText, momentAt, wallTimeOf } from '@/domain/day'
+import { addDays, clockText, dayFromIso, dayOf, isoDate, MIDNIGHT, minuteFromClockText, momentAt, wallTimeOf } from '@/domain/day'
 import { weekIndexOn, weekStartOf } from '@/domain/week'
 
 fc.configureGlobal({ seed: 1 })
@@ -10,7 +10,7 @@ it.each([
   ['2027-01-06T09:59:59.999Z', 840, '2027-01-06', '23:59'],
   ['1970-01-01T00:00Z', -60, '1969-12-31', '23:00'],
 ])('%s at offset %d is %s %s', (instant, offset, date, time) => {
-  const { day, minute } = wallTimeOf({ at: Date.parse(instant), offset })
+  const { date: day, minute } = wallTimeOf({ at: Date.parse(instant), offset })
   expect([isoDate(day), clockText(minute), minuteFromClockText(time)]).toEqual([date, time, minute])
 })
 
@@ -29,7 +29,7 @@ it('numbers weeks from the set-up day', () => {
 })
 
 it('turns any wall time into a moment and back, also around a change of clocks', () => {
-  const wall = fc.record({ day: fc.integer({ min: -2, max: 2 }), minute: fc.nat(1439) })
+  const wall = fc.record({ date: fc.integer({ min: -2, max: 2 }), minute: fc.nat(1439) })
   fc.assert(
     fc.property(wall, fc.integer({ min: -720, max: 840 }), fc.constantFrom(-60, 0, 30, 60), (time, offset, shift) => {
       expect(wallTimeOf(momentAt(time, at => (at < 0 ? offset : offset + shift)))).toEqual(time)
@@ -39,6 +39,6 @@ it('turns any wall time into a moment and back, also around a change of clocks',
 
 it('takes the first instant of a time that occurs twice', () => {
   const offsetAt = at => (at < Date.parse('2027-11-07T06:00Z') ? -240 : -300)
-  const moment = momentAt({ day: dayFromIso('2027-11-07'), minute: 90 }, offsetAt)
-  expect([moment.at, isoDate(dayOf(moment))]).toEqual([Date.parse('2027-11-07T05:30Z'), '2027-11-07'])
+  const moment = momentAt({ date: dayFromIso('2027-11-07'), minute: 90 }, offsetAt)
+  expect([moment.at, isoDate(dayOf(moment, MIDNIGHT))]).toEqual([Date.parse('2027-11-07T05:30Z'), '2027-11-07'])
 })

@@ -1,5 +1,5 @@
 import { MILESTONES, newlyEarned, nextMilestone } from '@/domain/milestones'
-import { addWeek, emptyTally } from '@/domain/tally'
+import { measuresOfWeek, progressIn } from '@/domain/progress'
 import { firstWeek, weekAfter } from '@/domain/week'
 
 const TARGETS = {
@@ -17,7 +17,7 @@ const TARGETS = {
   saved: [10, 50, 100, 500],
 }
 const terms = { baseline: 200, goal: 0, pacePct: 10, holdEvery: 4 }
-const logged = totals => totals.map(total => ({ total, state: 'logged' }))
+const logged = totals => totals.map((total, day) => ({ day, total, state: 'logged', triggers: [] }))
 
 it('has 32 milestones', () => {
   expect(new Set(MILESTONES.map(({ key }) => key)).size).toBe(32)
@@ -40,8 +40,8 @@ it('names the locked milestone that is nearest', () => {
 })
 
 it('counts a full week only when all seven days are within budget', () => {
-  const tally = last => addWeek(emptyTally(0), firstWeek(0, terms), logged([200, 200, 200, 200, 200, 200, last]))
-  expect([200, 201].map(tally)).toMatchObject([
+  const progress = last => progressIn(firstWeek(0, terms), logged([200, 200, 200, 200, 200, 200, last]), null)
+  expect([200, 201].map(progress)).toMatchObject([
     { fullWeeks: 1, loggedWeeks: 1 },
     { fullWeeks: 0, loggedWeeks: 1, progressDays: 6 },
   ])
@@ -52,6 +52,7 @@ it.each([
   [[200], 10],
   [[201], 9],
   [[900], 0],
+  [[1], 0],
 ])('after days of %j the budget is down %d percent', (totals, cut) => {
-  expect(addWeek(emptyTally(0), weekAfter(firstWeek(0, terms), logged(totals), terms), []).bestCutPct).toBe(cut)
+  expect(measuresOfWeek(weekAfter(firstWeek(0, terms), logged(totals), terms)).bestCutPct ?? 0).toBe(cut)
 })

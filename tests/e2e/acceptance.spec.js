@@ -60,7 +60,7 @@ test('6. week 4 is a hold week at the lower of the average and the budget', asyn
   await app.expectRing(160, 180)
   await app.openOnDay(22)
   await expect(app.id('week-banner')).toHaveText('Week 4 · hold week · budget 150/day')
-  expect((await app.stored('week/4')).step.isHold).toBe(true)
+  expect((await app.stored('checkpoint')).week.decision.isHold).toBe(true)
 })
 
 test('7. a day over budget takes no progress day away', async ({ app }) => {
@@ -83,7 +83,7 @@ test('8. 100 puffs under the baseline save 25.00', async ({ app }) => {
 
 test('9. Text in SOS opens a message to the contact, with the craving saved first', async ({ app, page }) => {
   await page.addInitScript(() => {
-    window.open = url => void (window.opened = { url, cravings: JSON.parse(localStorage.getItem('vape-tracker\\cravings')) })
+    window.open = url => void (window.opened = { url, cravings: JSON.parse(localStorage.getItem('vape-tracker\\cravings/2027-01-06')) })
   })
   await app.onboard()
   await app.tab('Settings')
@@ -111,7 +111,7 @@ test('10. logging, tagging and SOS work offline, and Buy says that the store is 
   await app.button(/^Premium/).click()
   await app.id('buy').click()
   await expect(app.id('store-message')).toHaveText('Store unavailable, try again later')
-  expect(await app.stored('cravings')).toMatchObject([{ outcome: 'passed' }])
+  expect(await app.stored('cravings/2027-01-06')).toMatchObject([{ outcome: 'passed' }])
 })
 
 test('11. German applies at once and stays after a restart', async ({ app, page }) => {

@@ -4,7 +4,7 @@ test('the five steps keep time by the clock and save the ratings and the outcome
   await app.onboard()
   await app.id('open-sos').click()
   await page.getByRole('radio', { name: '8' }).click()
-  expect(await app.stored('cravings')).toMatchObject([{ intensityStart: 8, outcome: 'abandoned' }])
+  expect(await app.stored('cravings/2027-01-06')).toMatchObject([{ intensityStart: 8, outcome: 'abandoned' }])
 
   await app.id('sos-next').click()
   await expect(app.text('Breath 1 of 5')).toBeVisible()
@@ -26,7 +26,7 @@ test('the five steps keep time by the clock and save the ratings and the outcome
   await app.id('sos-next').click()
   await app.button('Log a puff').click()
   await app.expectRing(1, 200)
-  expect(await app.stored('cravings')).toMatchObject([
+  expect(await app.stored('cravings/2027-01-06')).toMatchObject([
     { intensityStart: 8, intensityEnd: 3, outcome: 'puffed', usedContact: false },
   ])
 })

@@ -28,10 +28,10 @@ test('a damaged profile is set aside and reported, and the log still opens', asy
 })
 
 test('data from a newer version is left untouched', async ({ app, page }) => {
-  await app.restore({ 'vape-tracker\\format': '2', 'vape-tracker\\profile': 'unknown' })
+  await app.restore({ 'vape-tracker\\format': '3', 'vape-tracker\\profile': 'unknown' })
   await expect(app.text('Please update the app')).toBeVisible()
   expect(await page.evaluate(() => ({ ...localStorage }))).toEqual({
-    'vape-tracker\\format': '2',
+    'vape-tracker\\format': '3',
     'vape-tracker\\profile': 'unknown',
   })
 })

@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics'
 import { router } from 'expo-router'
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native'
-import * as outlook from '@/domain/outlook'
+import * as money from '@/domain/money'
 import {
   act,
   fireEvent,
@@ -101,7 +101,7 @@ it('plans the new week on return to the foreground', async () => {
 })
 
 it('leaves a hidden tab alone on a tap, and brings it up to date when it is shown', async () => {
-  const savingsOf = jest.spyOn(outlook, 'savingsOf')
+  const savingsOf = jest.spyOn(money, 'savingsOf')
   await openSetUpApp('/progress', { cost: { unitPrice: '5', puffsPerUnit: 20 } })
   await act(async () => router.navigate('/today'))
   savingsOf.mockClear()
@@ -116,7 +116,7 @@ it('offers to try again when a screen cannot be drawn, with the log intact', asy
   const quiet = jest.spyOn(console, 'error').mockImplementation(() => {})
   await openSetUpApp()
   await press('log-puff')
-  const broken = jest.spyOn(outlook, 'outlookOf').mockImplementation(() => {
+  const broken = jest.spyOn(money, 'outlookOf').mockImplementation(() => {
     throw new Error('broken')
   })
   await press('week-banner')

@@ -1,12 +1,14 @@
-import { savingsOf } from '@/domain/outlook'
+import { savingsOf } from '@/domain/money'
 import {
   app,
   budgets,
   bulk,
   earned,
   entriesOn,
+  entryOn,
   live,
   openOn,
+  phone,
   POD,
   progress,
   repeat,
@@ -19,7 +21,7 @@ import {
 } from '../support/phone'
 
 function edit(day, changes) {
-  return app.editEntry(entriesOn(day)[0], {
+  return app.editEntry(entryOn(day), {
     count: entriesOn(day)[0].count,
     time: wall(day, '09:00'),
     triggerId: null,
@@ -47,7 +49,7 @@ describe('edits', () => {
   it('move an entry between days and weeks, updating both', () => {
     edit(7, { time: wall(6, '23:30') })
     expect([6, 7].map(totalOn)).toEqual([340, 0])
-    expect(progress()).toEqual({ days: 13, saved: 140 })
+    expect(progress()).toEqual({ days: 12, saved: 90 })
   })
 
   it('keep the instant when the time is unchanged, and refuse the future', () => {
@@ -60,15 +62,33 @@ describe('edits', () => {
   it('keep two entries that meet on one day with the same id', () => {
     app.logSeveral({ count: 1, time: wall(12, '20:00'), triggerId: null })
     app.logSeveral({ count: 2, time: wall(13, '20:00'), triggerId: null })
-    app.editEntry(entriesOn(12)[1], { count: 1, time: wall(13, '21:00'), triggerId: null })
+    app.editEntry(entryOn(12, 1), { count: 1, time: wall(13, '21:00'), triggerId: null })
     expect([12, 13].map(totalOn)).toEqual([160, 163])
+  })
+
+  it('find the day of the last puff again when it is deleted', () => {
+    live(15, [...repeat(null, 20), 0])
+    app.deleteEntries(START + 14, entriesOn(14))
+    expect(tracker().progress).toMatchObject({ lastPuffDay: START + 13, lastConfirmedDay: START + 13 })
+  })
+
+  it('never re-plan a week that was skipped', () => {
+    live(15, [...repeat(null, 40), 50])
+    const before = budgets()
+    edit(14, { count: 200 })
+    app.setDayTotal(START + 30, 900)
+    app.changeTerms({ pacePct: 25 })
+    phone.values.delete('checkpoint')
+    restart()
+    expect(budgets()).toEqual(before)
   })
 
   it('can undo a delete, and never take a milestone back', () => {
     const [before, milestones, entries] = [progress(), earned(), entriesOn(0)]
-    app.deleteEntry(entries[0])
+    const restore = app.deleteEntries(START, entries)
     expect(progress()).toEqual({ days: 13, saved: 100 })
-    app.restoreEntries(START, entries)
+    restore()
+    restore()
     expect([progress(), earned(), entriesOn(0)]).toEqual([before, milestones, entries])
   })
 })
@@ -109,6 +129,21 @@ describe('savings', () => {
     setPrice('5')
     expect(money().total).toBe('225.00')
     expect(earned()).toContain('saved-100')
+  })
+
+  it('take a corrected price for earlier weeks too', () => {
+    setUp()
+    live(0, repeat(100, 9))
+    app.changeCosts({ cost: { ...POD, unitPrice: '0.5' }, currency: 'USD', deviceType: 'pod' }, { correctsEarlierWeeks: true })
+    expect(money().total).toBe('22.50')
+  })
+
+  it('leave an earned milestone in the currency that it was earned in', () => {
+    setUp()
+    live(0, [100, 0])
+    app.changeCosts({ cost: POD, currency: 'EUR', deviceType: 'pod' })
+    live(1, [100, 0])
+    expect(tracker().earned).toMatchObject({ 'saved-10': { currency: 'USD' }, 'saved-50': { currency: 'EUR' } })
   })
 
   it('keep the baseline that was in force', () => {

@@ -1,6 +1,6 @@
 import { isoDate } from '@/domain/day'
 import { historyDays } from '@/domain/history'
-import { recentWeeks } from '@/domain/outlook'
+import { recentWeeks } from '@/domain/week-results'
 import {
   app,
   budgets,
@@ -19,6 +19,7 @@ import {
 } from '../support/phone'
 
 const TOTALS = [180, null, 180, null, null, null, null, 150, null, null, null, null, null, null, 120, 60]
+const WEEKS = ['week/2027-01-04', 'week/2027-01-11', 'week/2027-01-18']
 const craving = { startedAt: 1, intensityStart: 5, intensityEnd: 2, outcome: 'passed', usedContact: true }
 const phase = () => app.useTrackerStore.getState().phase
 
@@ -33,7 +34,7 @@ beforeEach(() => {
   app.setContact({ name: 'Ola', phone: '+48600100200' })
   app.addTrigger('Driving')
   app.saveCraving(craving)
-  app.save('entitlement', { premium: true, expiresAt: 2e12 })
+  app.saveRecord('entitlement', { premium: true, expiresAt: 2e12 })
 })
 
 it.each(['{"cut":', '[{"shape":"wrong"}]'])('opens, says so, keeps the value and shows the rest when any key holds %s', (text) => {
@@ -44,6 +45,7 @@ it.each(['{"cut":', '[{"shape":"wrong"}]'])('opens, says so, keeps the value and
     // Old keys are read only when a screen needs them.
     const shown = TOTALS.map((_, day) => totalOn(day))
     recentWeeks(tracker(), 3)
+    app.markDay(START + 15, null)
     app.saveCraving(craving)
     expect({
       key,
@@ -88,13 +90,13 @@ it('keeps each damaged copy of a key, and goes on logging', () => {
 })
 
 it('carries on from the weeks when the profile is damaged', () => {
-  damage('profile', 'week/3', 'plan-clock', 'summary')
+  damage('profile', WEEKS[2], 'checkpoint')
   expect([phase(), tracker().profile.startDay, budgets()]).toEqual(['tracking', START, [200, 162, 135]])
 })
 
 it('keeps the log in History when nothing is left of the plan', () => {
   const { profile } = tracker()
-  damage('profile', 'week/1', 'week/2', 'week/3')
+  damage('profile', 'checkpoint', ...WEEKS)
   app.finishOnboarding(profile)
   expect(historyDays(tracker()).map(day => totalOn(day - START))).toEqual([60, 120, 150, 180, 180])
 })
@@ -104,13 +106,29 @@ it('rebuilds an old week with its own budget and baseline, not with the terms of
   live(16, repeat(100))
   app.changeTerms({ baseline: 1000, pacePct: 15 })
   const before = [budgets(), progress()]
-  damage('week/1', 'week/3', 'summary')
+  damage(WEEKS[0], WEEKS[2], 'checkpoint')
   expect([budgets(), progress()]).toEqual(before)
+})
+
+it('earns the milestones that the log still proves again, with their dates', () => {
+  app.tag(START + 2, tracker().logOn(START + 2).entries, 'coffee')
+  const before = tracker().earned
+  damage('milestones')
+  expect(Object.keys(tracker().earned).sort()).toEqual(Object.keys(before).sort())
+  expect(tracker().earned['progressDays-3']).toEqual(before['progressDays-3'])
+})
+
+it('does not replay the journal of a newer format', () => {
+  phone.values.set('journal', JSON.stringify([['profile', 'unknown'], ['format', '3']]))
+  const before = new Map(phone.values)
+  restart()
+  jest.runAllTimers()
+  expect([phase(), phone.values]).toEqual(['newerFormat', before])
 })
 
 describe('a newer format', () => {
   const newer = new Map([
-    ['format', '2'],
+    ['format', '3'],
     ['profile', 'unknown'],
     ['journal', 'unknown'],
     ['entitlement', 'unknown'],
@@ -120,7 +138,7 @@ describe('a newer format', () => {
     app.returnToForeground()
     app.followClock()
     app.followOutsideChange()
-    app.save('entitlement', { premium: true, expiresAt: 1 })
+    app.saveRecord('entitlement', { premium: true, expiresAt: 1 })
     jest.runAllTimers()
     expect([phase(), phone.values]).toEqual(['newerFormat', newer])
   }
@@ -140,7 +158,7 @@ describe('a newer format', () => {
 describe('deleting all data', () => {
   it('is not undone by a screen that still holds the old tracker', () => {
     const old = tracker()
-    app.wipeRecords()
+    app.wipeStore()
     app.launch()
     recentWeeks(old, 3)
     app.setPreferences({ theme: 'dark' })
@@ -151,7 +169,7 @@ describe('deleting all data', () => {
   it('in another tab clears the contact here too', () => {
     phone.values.clear()
     app.followOutsideChange()
-    expect([phase(), app.useSaved.getState().contact]).toEqual(['onboarding', null])
+    expect([phase(), app.currentRecords().contact]).toEqual(['onboarding', null])
   })
 })
 

@@ -2,8 +2,10 @@ import {
   app,
   bulk,
   entriesOn,
+  entryOn,
   health,
   live,
+  openOn,
   phone,
   POD,
   repeat,
@@ -11,6 +13,7 @@ import {
   setClock,
   setUp,
   START,
+  storedBytes,
   tap,
   totalOn,
   tracker,
@@ -28,20 +31,21 @@ const ACTIONS = {
   'a day total': () => app.setDayTotal(START + 13, 600),
   'a mark': () => app.markDay(START + 3, 'notFullyLogged'),
   'an undo': () => app.undoLast(),
-  'a move between weeks': () => app.editEntry(entriesOn(2)[0], { count: 90, time: wall(9, '12:00'), triggerId: null }),
-  'a delete': () => app.deleteEntry(entriesOn(8)[0]),
+  'a move between weeks': () => app.editEntry(entryOn(2), { count: 90, time: wall(9, '12:00'), triggerId: null }),
+  'a delete': () => app.deleteEntries(START + 8, entriesOn(8)),
   'new terms': () => app.changeTerms({ goal: 50 }),
   'a new price': () => app.changeCosts({ cost: { ...POD, unitPrice: '9' }, currency: 'EUR', deviceType: 'pod' }),
   'a chosen level': () => app.chooseLevel(300),
   'a recalculation': () => app.takeRecalculation({ [START + 13]: true }),
+  'a yes about light days': () => app.answerQuestion('yes'),
   'a craving': () => app.saveCraving(craving),
 }
 
-/** All that is stored, but for when the app last looked. */
+/** All that is stored but the caches, and the figures that rest on those. */
 function stored() {
-  return Object.fromEntries(
-    [...phone.values].filter(([key]) => key !== 'plan-clock').map(([key, text]) => [key, JSON.parse(text)]),
-  )
+  const facts = [...phone.values].filter(([key]) => !/^(?:checkpoint|digest|cravings-passed)/.test(key))
+  const shown = tracker() && { ...tracker().progress, earned: tracker().earned, days: repeat(0, 16).map((_, day) => tracker().digestOn(START + day)) }
+  return { ...Object.fromEntries(facts.map(([key, text]) => [key, JSON.parse(text)])), shown }
 }
 
 /** The disk as a kill after each single write of `action` would leave it. */
@@ -54,13 +58,15 @@ function disksDuring(action) {
   return disks
 }
 
-function expectKillsToChangeNothing(action) {
+function expectAllOrNothing(action) {
+  const untouched = stored()
   const disks = disksDuring(action)
   const done = stored()
   for (const disk of disks) {
     restart(disk)
-    expect(stored()).toEqual(done)
+    expect([untouched, done]).toContainEqual(stored())
   }
+  expect(stored()).toEqual(done)
 }
 
 beforeEach(() => {
@@ -69,19 +75,20 @@ beforeEach(() => {
 })
 
 describe.each(Object.entries(ACTIONS))('%s', (_, action) => {
-  it('is whole after a kill that follows any of its writes', () => expectKillsToChangeNothing(action))
+  it('is whole or undone after a kill that follows any of its writes', () => expectAllOrNothing(action))
 
   it('is kept in memory, and saved by the retry, whichever write fails', () => {
     const start = new Map(phone.values)
     const { writes } = traffic(action)
-    const [done, { summary, todayLog }] = [stored(), tracker()]
+    const [done, { progress, todayLog }] = [stored(), tracker()]
     const time = Date.now()
     writes.forEach((_, failing) => {
       jest.setSystemTime(time)
       restart(start)
-      Object.assign(phone, { writes: [], isFailing: position => position === failing })
+      Object.assign(phone, { writes: [], isFailing: position => position >= failing })
       action()
-      expect([health().hasUnsaved, tracker().summary, tracker().todayLog]).toEqual([true, summary, todayLog])
+      expect([health().hasUnsaved, tracker().progress, tracker().todayLog.entries]).toEqual([true, progress, todayLog.entries])
+      phone.isFailing = () => false
       jest.advanceTimersByTime(2000)
       expect([health().hasUnsaved, stored()]).toEqual([false, done])
     })
@@ -90,18 +97,23 @@ describe.each(Object.entries(ACTIONS))('%s', (_, action) => {
 
 it('finishes catching up after a kill at any write', () => {
   setClock(NOW + 21)
-  expectKillsToChangeNothing(app.returnToForeground)
+  const disks = disksDuring(app.returnToForeground)
+  const done = stored()
+  for (const disk of disks) {
+    restart(disk)
+    expect(stored()).toEqual(done)
+  }
 })
 
 it('finishes set-up after a kill at any write', () => {
   const { profile } = tracker()
   restart([])
-  expectKillsToChangeNothing(() => app.finishOnboarding(profile))
+  expectAllOrNothing(() => app.finishOnboarding(profile))
 })
 
 it('survives a second kill while it finishes the first', () => {
-  const [, midway] = disksDuring(ACTIONS['a move between weeks'])
-  expectKillsToChangeNothing(() => restart(midway))
+  const midway = disksDuring(ACTIONS['a move between weeks']).filter(disk => disk.has('journal'))[1]
+  expectAllOrNothing(() => restart(midway))
   expect([2, 9].map(totalOn)).toEqual([0, 240])
 })
 
@@ -131,11 +143,47 @@ it('keeps days of logging through a disk that stays full', () => {
 })
 
 it('works the totals out again when the journal of a half-done change is damaged', () => {
-  const disks = disksDuring(ACTIONS['a day total'])
-  const { summary } = tracker()
-  const halfDone = disks[1].set('journal', '[["log/')
+  const stale = phone.values.get('checkpoint')
+  const disks = disksDuring(() => app.setDayTotal(START + 13, 900))
+  const { progress } = tracker()
+  const halfDone = disks.at(-3).set('checkpoint', stale).set('journal', '[["log/')
   for (const disk of disksDuring(() => restart(halfDone))) {
     restart(disk)
-    expect([totalOn(13), tracker().summary, phone.values.get('set-aside/journal/1')]).toEqual([600, summary, '[["log/'])
+    expect([totalOn(13), tracker().progress, phone.values.get('set-aside/journal/1')]).toEqual([900, progress, '[["log/'])
   }
+})
+
+it('makes room on a full store when entries are deleted, and then saves what was waiting', () => {
+  tap(300)
+  openOn(NOW + 1)
+  phone.capacity = storedBytes()
+  app.setContact({ name: 'Ola', phone: '+48600100200' })
+  tap(3)
+  expect(health().hasUnsaved).toBe(true)
+  app.deleteEntries(START + NOW, entriesOn(NOW))
+  jest.advanceTimersByTime(2000)
+  expect(health().hasUnsaved).toBe(false)
+  restart()
+  expect([totalOn(NOW), totalOn(NOW + 1), app.currentRecords().contact.name]).toEqual([0, 3, 'Ola'])
+})
+
+it('never saves half of a move to make room', () => {
+  bulk(5, wall(14, '20:00'))
+  phone.capacity = storedBytes() - 3000
+  app.editEntry(entryOn(14), { count: 140, time: wall(13, '12:00'), triggerId: null })
+  app.deleteEntries(START + 14, entriesOn(14))
+  phone.capacity = Infinity
+  restart()
+  expect([13, 14].map(totalOn)).toEqual([20, 145])
+})
+
+it('leaves nothing behind of an action that throws', () => {
+  const [before, shown] = [new Map(phone.values), tracker()]
+  const fail = () => {
+    throw new Error('midway')
+  }
+  const emptied = { ...shown.logOn(START + 2), entries: [], total: 0 }
+  expect(() => app.record(shown, { logs: [[START + 2, emptied]] }, fail)).toThrow('midway')
+  expect([phone.values, tracker() === shown, totalOn(2)]).toEqual([before, true, 180])
+  expect(traffic(() => tap()).writes).toEqual(['log/2027-01-19'])
 })

@@ -25,9 +25,11 @@ const today = () => Math.floor((Date.now() + ZONES[phone.zone] * HOUR) / (24 * H
 function actionsOn(oracle, random) {
   const pick = choices => choices[random(choices.length)]
   const earlierDay = () => today() - 1 - random(7)
+  // The plan never follows a flight back to an earlier date.
+  const reach = () => oracle.reach(oracle.planDay = Math.max(oracle.planDay ?? 0, today()))
   const opened = () => {
-    oracle.reach(today())
-    if (today() > 0)
+    reach()
+    if (today() > 0 && today() === oracle.planDay)
       oracle.on(today()).opened = true
   }
   /** One time in four, the addition is undone. */
@@ -67,25 +69,24 @@ function actionsOn(oracle, random) {
     total() {
       const [day, extra] = [pick([today(), earlierDay()]), 1 + random(300)]
       app.setDayTotal(START + day, oracle.on(day).total + extra)
-      add(day, extra, () => (oracle.on(day).mark = null))
+      add(day, extra, () => Object.assign(oracle.on(day), { stated: oracle.on(day).total, isLeftOut: false }))
     },
     mark() {
       const [day, mark] = [today() - random(15), pick(['noPuffs', 'notFullyLogged', null])]
       app.markDay(START + day, mark)
-      if (mark !== 'noPuffs' || oracle.on(day).total === 0)
-        oracle.on(day).mark = mark
+      oracle.mark(day, mark)
     },
-    move: withEntry((entry) => {
+    move: withEntry((entry, from) => {
       const [day, count] = [earlierDay(), 1 + random(200)]
       // Early enough to be past in the zone where the entry was logged, too.
-      expect(app.editEntry(entry, { count, time: wall(day, '01:00'), triggerId: 'meal' })).toBeUndefined()
+      expect(app.editEntry({ day: START + from, entry }, { count, time: wall(day, '01:00'), triggerId: 'meal' })).toBeUndefined()
       oracle.add(day, count)
     }),
     remove: withEntry((entry, day) => {
-      app.deleteEntry(entry)
+      const restore = app.deleteEntries(START + day, [entry])
       if (random(2) === 0)
         return
-      app.restoreEntries(START + day, [entry])
+      restore()
       oracle.add(day, entry.count)
     }),
     terms() {
@@ -95,22 +96,22 @@ function actionsOn(oracle, random) {
     price() {
       const cents = 1 + random(40)
       app.changeCosts({ cost: { unitPrice: String(cents), puffsPerUnit: 100 }, currency: 'USD', deviceType: 'pod' })
-      oracle.weeks.slice(Math.floor(today() / 7)).forEach(week => (week.cents = cents))
+      oracle.weeks.slice(Math.floor(oracle.planDay / 7)).forEach(week => (week.cents = cents))
     },
     budget() {
-      const isRecalculated = today() >= 7 && random(2) === 0
-      const level = isRecalculated ? oracle.recalculated(today()) : 60 + random(300)
+      const isRecalculated = oracle.planDay >= 7 && random(2) === 0
+      const level = isRecalculated ? oracle.recalculated(oracle.planDay) : 60 + random(300)
       if (isRecalculated)
         app.takeRecalculation()
       else app.chooseLevel(level)
-      oracle.setLevel(today(), level)
+      oracle.setLevel(oracle.planDay, level, !isRecalculated)
     },
     later: openAfter(30),
     muchLater: () => openAfter(pick([30, 60, 60, 400]))(),
     leftOpen() {
       wait(random(30) * HOUR)
       app.followClock()
-      oracle.reach(today())
+      reach()
     },
     travel() {
       phone.zone = pick(Object.keys(ZONES))
@@ -129,14 +130,14 @@ it.each([1, 2, 3, 4, 5, 6])('totals, budgets and money agree with the oracle thr
   setUp()
   actions.find(([name]) => name === 'later')[1]()
   wait(24 * HOUR)
-  app.followClock()
+  actions.find(([name]) => name === 'leftOpen')[1]()
 
   for (let step = 0; step < 400; step++) {
     const [name, act] = actions[random(actions.length)]
     wait(1000)
     act()
     const days = Array.from({ length: 22 }, (_, back) => today() + 1 - back)
-    const weeks = oracle.weeks.slice(0, Math.floor(today() / 7) + 1)
+    const weeks = oracle.weeks.slice(0, Math.floor(oracle.planDay / 7) + 1)
     expect({
       step,
       name,
@@ -148,7 +149,7 @@ it.each([1, 2, 3, 4, 5, 6])('totals, budgets and money agree with the oracle thr
       name,
       totals: days.map(day => oracle.on(day).total),
       budgets: weeks.map(({ budgets }) => budgets),
-      ...oracle.progressBefore(today()),
+      ...oracle.progressBefore(oracle.planDay),
     })
   }
   expect(oracle.weeks.length).toBeGreaterThan(10)

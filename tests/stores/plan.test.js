@@ -1,15 +1,18 @@
 import { levelChoices } from '@/domain/level'
 import { outlookOf } from '@/domain/outlook'
-import { openPrompt, promptOf } from '@/domain/prompts'
+import { promptOf } from '@/domain/prompts'
 import { looksUnderLogged, recalculate, reviewDays } from '@/domain/review'
+import { finishedDays } from '@/domain/tracker'
 import {
   app,
   budgets,
   earned,
   live,
+  markOn,
   openOn,
   plan,
   progress,
+  prompt,
   repeat,
   restart,
   setClock,
@@ -18,8 +21,6 @@ import {
   tap,
   tracker,
 } from '../support/phone'
-
-const prompt = kinds => openPrompt(tracker(), app.useSaved.getState().answered, kinds)
 
 beforeEach(() => setUp())
 
@@ -30,7 +31,7 @@ describe('closing weeks', () => {
     expect(plan()).toEqual({ week: 1, budget: 200 })
     live(7, [...repeat(170), ...repeat(150), 0])
     expect(budgets()).toEqual([200, 162, 153, 150])
-    expect(tracker().week.step.isHold).toBe(true)
+    expect(tracker().week.decision.isHold).toBe(true)
     expect(earned()).toEqual(expect.arrayContaining(['loggedWeeks-1', 'fullWeeks-1', 'holdWeeks-1', 'bestCutPct-25']))
   })
 
@@ -42,7 +43,7 @@ describe('closing weeks', () => {
         setClock(day)
         app.followClock()
       }
-      return [budgets(), tracker().summary, earned().sort()]
+      return [budgets(), tracker().progress, earned().sort()]
     }
     const atOnce = catchUp([56])
     expect(atOnce[0]).toEqual([200, 162, 144, 144, 130, 117, 105, 105, 95])
@@ -83,22 +84,22 @@ describe('the review', () => {
 
   it('notices a whole week logged by half', () => {
     live(0, [...repeat(100), ...repeat(88), 0])
-    expect([1, 2].map(index => looksUnderLogged(tracker().weekAt(index), tracker().totalsAt(index).days))).toEqual([true, false])
+    expect([1, 2].map(index => looksUnderLogged(tracker().weekAt(index), finishedDays(tracker(), tracker().weekAt(index))))).toEqual([true, false])
   })
 
   it('previews leaving a day out, and applies it from today when taken', () => {
     live(0, [...repeat(180, 6), 0, 150, 150])
     const leftOut = { [START + 6]: true }
-    expect([recalculate(tracker(), leftOut).budget, plan().budget]).toEqual([162, 139])
+    expect([recalculate(tracker(), leftOut).budget, plan().budget]).toEqual([162, 180])
     app.takeRecalculation(leftOut)
     restart()
-    expect(tracker().week.budgets).toEqual([139, ...repeat(162, 6)])
-    expect(tracker().logOn(START + 6).mark).toBe('notFullyLogged')
+    expect(tracker().week.budgets).toEqual([180, ...repeat(162, 6)])
+    expect(markOn(6)).toBe('notFullyLogged')
     expect(prompt(['recalculation'])).toBeNull()
   })
 
   it('tapers from the previous budget when the whole week is left out', () => {
-    live(0, [...repeat(90), 0])
+    live(0, [...repeat(100), 0])
     app.takeRecalculation(Object.fromEntries(repeat(0).map((_, day) => [START + day, true])))
     expect(plan().budget).toBe(180)
   })
@@ -106,7 +107,7 @@ describe('the review', () => {
   it('offers a recalculation after last week is corrected, and waits to be asked', () => {
     live(0, [...repeat(180, 6), 0, 0])
     app.setDayTotal(START + 6, 180)
-    expect([prompt(['recalculation']).figure, plan().budget]).toEqual([162, 139])
+    expect([prompt(['recalculation']).figure, plan().budget]).toEqual([162, 180])
     app.takeRecalculation()
     expect(plan().budget).toBe(162)
   })

@@ -1,9 +1,8 @@
-import { openPrompt } from '@/domain/prompts'
 import { reviewDays } from '@/domain/review'
-import { app, budgets, earned, live, openOn, plan, progress, restart, seeded, setUp, START, tracker } from '../support/phone'
+import { app, budgets, earned, live, openOn, plan, progress, prompt, restart, seeded, setUp, START, tracker } from '../support/phone'
 
 const DAYS = 546
-const offer = kind => openPrompt(tracker(), app.useSaved.getState().answered, [kind])
+const offer = kind => prompt([kind])
 
 function vape(day, total) {
   live(day, [total])

@@ -1,9 +1,10 @@
-import { dayFromIso, wallTimeOf } from '@/domain/day'
+import { dayFromIso } from '@/domain/day'
 import {
   app,
   budgets,
   bulk,
   entriesOn,
+  entryOn,
   flyTo,
   live,
   openOn,
@@ -16,6 +17,7 @@ import {
   setUp,
   START,
   tap,
+  timesOn,
   totalOn,
   tracker,
   wait,
@@ -66,7 +68,7 @@ describe.each([
     setUp({ day: day + 1, zone: 'America/New_York' })
     const times = [wall(day - 1, '23:30'), wall(day, '01:30'), wall(day, '02:30'), wall(day, '23:30')]
     times.forEach(time => bulk(1, time))
-    expect([...entriesOn(day - 1), ...entriesOn(day)].map(wallTimeOf)).toEqual(times)
+    expect([...timesOn(day - 1), ...timesOn(day)]).toEqual(times)
   })
 })
 
@@ -84,8 +86,8 @@ describe('flights', () => {
     tap()
     flyTo('Asia/Kathmandu', 20)
     tap()
-    expect([1, 2, 3].map(day => entriesOn(day).map(wallTimeOf))).toEqual([[wall(1, '22:00')], [], [wall(3, '07:45')]])
-    app.editEntry(entriesOn(1)[0], { count: 1, time: wall(1, '21:00'), triggerId: null })
+    expect([1, 2, 3].map(day => timesOn(day))).toEqual([[wall(1, '22:00')], [], [wall(3, '07:45')]])
+    app.editEntry(entryOn(1), { count: 1, time: wall(1, '21:00'), triggerId: null })
     expect(entriesOn(1)).toMatchObject([{ at: Date.parse('2027-01-06T05:00Z'), offset: -480 }])
   })
 
@@ -101,11 +103,21 @@ describe('flights', () => {
     live(0, [...repeat(180), 5])
     app.chooseLevel(170)
     flyTo('Pacific/Honolulu', 7)
-    expect([tracker().today, plan().week]).toEqual([START + 6, 1])
+    expect([tracker().today, plan().week]).toEqual([START + 6, 2])
     bulk(70)
     restart()
     openOn(7)
     expect([budgets(), totalOn(6), totalOn(7), progress().days]).toEqual([[200, 170], 250, 5, 6])
+  })
+
+  it('west over the end of a week lose no progress day, and keep a budget chosen on arrival', () => {
+    setUp({ zone: 'Asia/Tokyo' })
+    live(0, [...repeat(100), 0])
+    flyTo('Pacific/Honolulu', 7)
+    expect(progress().days).toBe(7)
+    app.chooseLevel(180)
+    openOn(7)
+    expect([plan(), progress().days]).toEqual([{ week: 2, budget: 180 }, 7])
   })
 
   it('west on the set-up day keep week 1 and the tap', () => {
@@ -123,5 +135,5 @@ it.each(['Nowhere/Unknown', null])('falls back on the offset of Date when the zo
   restart()
   tap()
   offset.mockRestore()
-  expect(entriesOn(-1).map(wallTimeOf)).toEqual([wall(-1, '22:00')])
+  expect(timesOn(-1)).toEqual([wall(-1, '22:00')])
 })

@@ -1,16 +1,20 @@
+import fc from 'fast-check'
 import { historyDays } from '@/domain/history'
-import { outlookOf, savingsOf } from '@/domain/outlook'
-import { openPrompt } from '@/domain/prompts'
+import { savingsOf } from '@/domain/money'
+import { outlookOf } from '@/domain/outlook'
 import {
   app,
   budgets,
-  entriesOn,
+  bulk,
+  earned,
+  entryOn,
   live,
   openOn,
   phone,
   plan,
   POD,
   progress,
+  prompt,
   repeat,
   restart,
   setClock,
@@ -19,33 +23,100 @@ import {
   tap,
   totalOn,
   tracker,
+  wait,
   wall,
 } from '../support/phone'
 
 const IN_1970 = -START
 const NOW = 73
-const prompt = kinds => openPrompt(tracker(), app.useSaved.getState().answered, kinds)
+const setPrice = unitPrice => app.changeCosts({ cost: { ...POD, unitPrice }, currency: 'USD', deviceType: 'pod' })
 
-/** Ten and a half weeks with a gap each third day, a chosen level and a change of pace, which no replay could guess. */
-function liveUntilNow() {
-  const days = length => repeat(0, length).map((_, position) => (position % 3 === 1 ? null : 150))
-  setUp()
-  live(0, days(45))
-  app.chooseLevel(170)
-  app.changeTerms({ pacePct: 5 })
-  live(45, days(NOW - 44))
-  live(NOW, [150])
+function outcome() {
+  const weeks = budgets().map((_, position) => tracker().weekAt(position + 1))
+  return { weeks, progress: tracker().progress, earned: tracker().earned, saved: savingsOf(tracker()).total.toFixed() }
 }
 
-function liveOn() {
-  openOn(NOW, '18:00')
-  const corrected = [budgets(), progress()]
-  live(NOW + 1, [140, ...repeat(null, 10), ...repeat(130, 14)])
-  return [corrected, budgets(), progress()]
+/** Looks at the app on each of `days`, and puts the clock right. */
+function blip(days, look = () => app.launch()) {
+  const right = Date.now()
+  for (const day of days) {
+    setClock(day, '11:00')
+    look()
+    expect(outlookOf(tracker()).weeks.length).toBeGreaterThan(0)
+  }
+  jest.setSystemTime(right)
 }
+
+describe('any life with blips of the clock', () => {
+  const deed = fc.oneof(
+    { weight: 6, arbitrary: fc.integer({ min: 1, max: 200 }).map(count => () => bulk(count)) },
+    fc.constant(() => {}),
+    fc.integer({ min: 0, max: 300 }).map(level => () => app.chooseLevel(level)),
+    fc.integer({ min: 1, max: 25 }).map(pacePct => () => app.changeTerms({ pacePct })),
+    fc.integer({ min: 1, max: 30 }).map(price => () => setPrice(String(price))),
+    fc.constantFrom('yes', 'no').map(answer => () => app.answerQuestion(answer)),
+    fc.tuple(fc.nat(30), fc.nat(300)).map(([back, total]) => () => app.setDayTotal(tracker().today - back, total)),
+  )
+  const shift = fc.oneof(fc.integer({ min: -10, max: 10 }), fc.integer({ min: -120, max: 120 }), fc.constantFrom(IN_1970, -700, 800))
+  const visit = fc.record({ gap: fc.constantFrom(1, 1, 1, 1, 2, 5, 20), deed, shifts: fc.array(shift, { maxLength: 2 }) })
+
+  function lived(visits, onBlip) {
+    setUp()
+    let day = 0
+    for (const { gap, deed: act, shifts } of visits) {
+      openOn(day += gap)
+      act()
+      onBlip(shifts.map(days => day + days))
+    }
+    openOn(day + 9)
+    return outcome()
+  }
+
+  it('ends like the same life without them, if the app only ran meanwhile', () => {
+    fc.assert(fc.property(fc.array(visit, { minLength: 10, maxLength: 40 }), (visits) => {
+      expect(lived(visits, days => blip(days, () => app.loadStore()))).toEqual(lived(visits, () => {}))
+    }), { seed: 11, numRuns: 25 })
+  })
+
+  it('differs by nothing but the app opens, if it was opened meanwhile', () => {
+    fc.assert(fc.property(fc.array(visit, { minLength: 10, maxLength: 40 }), (visits) => {
+      const opens = []
+      const withBlips = lived(visits, (days) => {
+        blip(days)
+        opens.push(days.filter(day => tracker().logOn(START + day).opened))
+      })
+      const withTheirOpens = lived(visits, () => {
+        const logs = opens.shift().map(day => [START + day, { ...tracker().logOn(START + day), opened: true }])
+        app.update((transaction) => {
+          logs.forEach(([day, log]) => app.writeLog(transaction, day, log, -Infinity))
+          transaction.remove(app.KEYS.checkpoint)
+        })
+      })
+      expect(withBlips).toEqual(withTheirOpens)
+    }), { seed: 12, numRuns: 25 })
+  })
+})
 
 describe('once a wrong clock is corrected', () => {
   let expected
+
+  /** Ten and a half weeks with a gap each third day, a chosen level and a change of pace, which no replay could guess. */
+  function liveUntilNow() {
+    const days = length => repeat(0, length).map((_, position) => (position % 3 === 1 ? null : 150))
+    setUp()
+    live(0, days(45))
+    app.chooseLevel(170)
+    app.changeTerms({ pacePct: 5 })
+    live(45, days(NOW - 44))
+    live(NOW, [150])
+  }
+
+  function liveOn() {
+    openOn(NOW, '18:00')
+    const corrected = outcome()
+    live(NOW + 1, [140, ...repeat(null, 10), ...repeat(130, 14)])
+    return [corrected, outcome()]
+  }
 
   beforeEach(() => {
     liveUntilNow()
@@ -60,54 +131,77 @@ describe('once a wrong clock is corrected', () => {
     ['a year behind', [NOW - 365]],
     ['two months behind', [13, 13]],
     ['two months behind, over the end of a week', [12, 14]],
+    ['behind for two months', [5, 20, 35, 50, 65]],
     ['three days behind', [70, 70]],
-    ['two days ahead', [NOW + 2]],
+    ['a day ahead', [NOW + 1]],
     ['nine days ahead, overnight', [NOW + 8, NOW + 9]],
-    ['two years ahead', [NOW + 730]],
     ['two years ahead, over the end of a week', [NOW + 730, NOW + 738]],
     ['behind, then ahead', [13, NOW + 730]],
     ['ahead, then 1970', [NOW + 730, IN_1970]],
-  ])('the plan and progress are those of a right clock: %s', (_, wrongDays) => {
-    for (const day of wrongDays) {
-      setClock(day, '11:00')
-      restart()
-      expect(outlookOf(tracker()).weeks.length).toBeGreaterThan(0)
-    }
+  ])('the plan, progress and milestones are those of a right clock: %s', (_, wrongDays) => {
+    blip(wrongDays, restart)
     expect(liveOn()).toEqual(expected)
   })
 
-  it.each([IN_1970, NOW + 730])('puffs logged on day %d are in History, and can be moved to today', (day) => {
+  it('an open on a day that the log had passed has not counted', () => {
+    blip([46, 70])
+    expect([46, 70].map(day => tracker().logOn(START + day).opened)).toEqual([false, false])
+  })
+
+  it('an open two days ahead leaves no more than a light day to ask about', () => {
+    blip([NOW + 2])
+    live(NOW + 1, [140, null, null, 0])
+    expect(tracker().week.decision.question.lightDays).toEqual([START + NOW + 2])
+  })
+
+  it.each([IN_1970, NOW + 730])('puffs logged on day %d are in History, can be moved, and leave the budgets alone', (day) => {
     openOn(day)
     tap()
     openOn(NOW, '18:00')
     expect(historyDays(tracker())).toContain(START + day)
-    app.editEntry(entriesOn(day)[0], { count: 1, time: wall(NOW, '12:00'), triggerId: null })
+    app.editEntry(entryOn(day), { count: 1, time: wall(NOW, '12:00'), triggerId: null })
     expect([totalOn(day), totalOn(NOW)]).toEqual([0, 151])
+    app.deleteEntries(START + NOW, [entryOn(NOW, -1).entry])
+    expect(liveOn()[1].weeks).toEqual(expected[1].weeks)
   })
 
-  it('a price entered two years ahead applies from the real week', () => {
-    const { total, week } = savingsOf(tracker())
-    openOn(NOW + 730)
-    app.changeCosts({ cost: { ...POD, unitPrice: '10' }, currency: 'USD', deviceType: 'pod' })
-    openOn(NOW, '18:00')
-    expect(savingsOf(tracker()).total.toFixed()).toBe(total.plus(week).toFixed())
-  })
-
-  it('the plan has survived a request to start again in 1970', () => {
-    openOn(IN_1970)
+  it.each([[IN_1970, 11], [-700, 1]])('the plan is back after "Start from today" on day %d', (day, week) => {
+    openOn(day)
     expect(prompt().kind).toBe('clock')
     app.restartPlanToday()
+    openOn(day + 1)
+    expect(plan().week).toBe(week)
     expect(liveOn()).toEqual(expected)
   })
+})
 
-  it('weeks planned ahead stay out of the plan even if the record of the clock is damaged', () => {
-    openOn(NOW + 730)
-    live(NOW + 1, [140])
-    phone.values.set('plan-clock', '{')
-    setClock(NOW + 12)
-    restart()
-    expect(budgets()).toEqual(expected[1].slice(0, 13))
-  })
+it('keeps a chosen level through two falls of the clock', () => {
+  setUp()
+  live(0, repeat(180, 16))
+  app.chooseLevel(300)
+  live(16, repeat(200, 8))
+  const before = outcome()
+  blip([7, 23, 8])
+  app.launch()
+  expect(outcome()).toEqual(before)
+})
+
+it('keeps earlier savings when the clock falls back over a change of price', () => {
+  setUp()
+  live(0, [...repeat(100), 0])
+  setPrice('1')
+  wait(-12 * 3_600_000)
+  app.returnToForeground()
+  openOn(7, '10:00')
+  expect(progress().saved).toBe(175)
+})
+
+it('keeps no milestone from an open a week ahead', () => {
+  setUp()
+  bulk(50)
+  blip([7])
+  app.launch()
+  expect([earned(), plan()]).toEqual([['logs-1'], { week: 1, budget: 200 }])
 })
 
 it('does not ask about yesterday in 1970', () => {
@@ -126,14 +220,16 @@ describe('set-up under a wrong clock', () => {
     expect([plan(), tracker().profile.startDay, totalOn(IN_1970)]).toEqual([{ week: 1, budget: 200 }, START, 3])
   })
 
-  it('that is ahead offers to start from today, with its reviews still to come', () => {
-    setUp({ day: 730 })
-    live(730, repeat(100, 8))
+  it('that is ahead offers to start from today, and the new plan runs on past the false start', () => {
+    setUp({ day: 14 })
+    live(14, repeat(100, 8))
     app.dismissPrompt('review')
     openOn(0)
     expect(prompt().kind).toBe('clock')
     app.restartPlanToday()
     live(0, [...repeat(180), 0])
-    expect([budgets(), prompt().kind, totalOn(730)]).toEqual([[200, 162], 'review', 100])
+    expect([budgets(), prompt().kind, totalOn(14)]).toEqual([[200, 162], 'review', 100])
+    live(7, [...repeat(160), 0])
+    expect(budgets()).toEqual([200, 162, 144])
   })
 })

@@ -1,5 +1,7 @@
 // Runs the real stores on a phone whose disk, clock and zone a test controls.
-import { dayFromIso, dayOf, minuteFromClockText, momentAt } from '@/domain/day'
+import { dayFromIso, minuteFromClockText, momentAt, wallTimeOf } from '@/domain/day'
+import { markOf } from '@/domain/day-log'
+import { duePrompt } from '@/domain/prompts'
 
 /** The set-up day, a Monday. */
 export const START = dayFromIso('2027-01-04')
@@ -15,7 +17,8 @@ const STORES = [
   'tag-actions',
   'entry-actions',
   'plan-actions',
-  'saved-store',
+  'plan-start-actions',
+  'undo-actions',
   'settings-actions',
   'milestone-store',
   'craving-actions',
@@ -26,6 +29,7 @@ const STORES = [
 /** What outlives the app. `reads` and `writes` list the keys touched, and `isFailing` picks the writes that fail. */
 export const phone = {
   values: new Map(),
+  capacity: Infinity,
   zone: 'UTC',
   decimalSeparator: '.',
   reads: [],
@@ -46,6 +50,15 @@ function change(key, run) {
   return !fails
 }
 
+export function storedBytes() {
+  return [...phone.values].reduce((sum, [key, text]) => sum + key.length + text.length, 0)
+}
+
+function hasRoomFor(key, text) {
+  const old = phone.values.get(key)
+  return phone.capacity === Infinity || storedBytes() + text.length + (old === undefined ? key.length : -old.length) <= phone.capacity
+}
+
 const mmkv = {
   getString(key) {
     phone.reads.push(key)
@@ -56,7 +69,7 @@ const mmkv = {
     return [...phone.values.keys()]
   },
   set(key, text) {
-    if (!change(key, () => phone.values.set(key, text)))
+    if (!hasRoomFor(key, text) || !change(key, () => phone.values.set(key, text)))
       throw new Error('The disk is full')
   },
   // As in MMKV, a removal that fails only returns false.
@@ -82,7 +95,7 @@ export function restart(values) {
   // Fresh timers, because clearing them would also reset the clock.
   jest.useFakeTimers({ now: Date.now() })
   jest.resetModules()
-  const modules = [...STORES.map(name => `@/stores/${name}`), '@/lib/clock', '@/lib/storage/health', '@/lib/storage/records']
+  const modules = [...STORES.map(name => `@/stores/${name}`), '@/lib/clock', ...['health', 'keys', 'records', 'store', 'transaction'].map(name => `@/lib/storage/${name}`)]
   modules.forEach(path => Object.assign(app, require(path)))
   app.launch()
 }
@@ -93,13 +106,13 @@ function zoneOffsetAt(at) {
   return (sign === '-' ? -1 : 1) * (hours * 60 + Number(minutes))
 }
 
-/** A wall time, `day` days after the set-up day. */
+/** A time of day, `day` days after the set-up day. */
 export function wall(day, time) {
   return { day: START + day, minute: minuteFromClockText(time) }
 }
 
 export function setClock(day, time = '09:00') {
-  jest.setSystemTime(momentAt(wall(day, time), phone.zone === 'UTC' ? () => 0 : zoneOffsetAt).at)
+  jest.setSystemTime(momentAt({ date: START + day, minute: minuteFromClockText(time) }, phone.zone === 'UTC' ? () => 0 : zoneOffsetAt).at)
 }
 
 export function wait(ms) {
@@ -165,12 +178,25 @@ export function entriesOn(day) {
   return tracker().logOn(START + day).entries
 }
 
+/** An entry with its day, as edits take it. */
+export function entryOn(day, position = 0) {
+  return { day: START + day, entry: entriesOn(day).at(position) }
+}
+
+export function timesOn(day) {
+  return entriesOn(day).map(entry => ({ day: wallTimeOf(entry).date, minute: wallTimeOf(entry).minute }))
+}
+
+export function markOn(day) {
+  return markOf(tracker().logOn(START + day))
+}
+
 export function totalOn(day) {
   return entriesOn(day).reduce((sum, { count }) => sum + count, 0)
 }
 
 export function today() {
-  return dayOf(app.now()) - START
+  return tracker().today - START
 }
 
 export function plan() {
@@ -185,12 +211,21 @@ export function budgets() {
 
 /** The figures over finished days. */
 export function progress() {
-  const { tally, saved } = tracker().summary
-  return { days: tally.progressDays, saved: Number(saved) }
+  const { progressDays, saved } = tracker().progress
+  return { days: progressDays, saved: Number(saved) }
 }
 
 export function earned() {
-  return Object.keys(app.useSaved.getState().earned)
+  return Object.keys(tracker().earned)
+}
+
+export function records() {
+  return app.currentRecords()
+}
+
+/** The prompt that Today would show, among `kinds`. */
+export function prompt(kinds) {
+  return duePrompt(tracker(), records().answered, kinds)
 }
 
 export function health() {
@@ -216,5 +251,5 @@ export function seeded(seed) {
 
 beforeEach(() => {
   jest.useFakeTimers()
-  Object.assign(phone, { decimalSeparator: '.', reads: [], writes: [], isFailing: () => false, afterWrite() {} })
+  Object.assign(phone, { capacity: Infinity, decimalSeparator: '.', reads: [], writes: [], isFailing: () => false, afterWrite() {} })
 })

@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   count: { flexGrow: 1 },
 })
 
-export function EntryLine({ row: { entry, isLast } }: { row: EntryRow }): ReactNode {
+export function EntryLine({ row: { day, entry, isLast } }: { row: EntryRow }): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
   const format = useFormat()
@@ -38,7 +38,7 @@ export function EntryLine({ row: { entry, isLast } }: { row: EntryRow }): ReactN
   return (
     <Touch
       testID="history-entry"
-      onPress={() => openSheet(<EntrySheet entry={entry} />)}
+      onPress={() => openSheet(<EntrySheet day={day} entry={entry} />)}
       style={[styles.line, isLast && styles.last, { backgroundColor: colors.card, borderColor: colors.border }]}
     >
       <Row fill wrap>

@@ -4,7 +4,6 @@ import type { Tracker } from '@/domain/tracker'
 import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { dayOf } from '@/domain/day'
 import { historyPage } from '@/domain/history'
 import { COLUMN, SPACE } from '@/theme/metrics'
 import { DayHeader } from './day-header'
@@ -27,7 +26,7 @@ export function HistoryList({ tracker, days, footer }: { tracker: Tracker, days:
       <FlashList
         testID="history-list"
         data={rows}
-        keyExtractor={row => (row.type === 'day' ? `${row.day}` : `${dayOf(row.entry)}/${row.entry.id}`)}
+        keyExtractor={row => (row.type === 'day' ? `${row.day}` : `${row.day}/${row.entry.id}`)}
         getItemType={row => row.type}
         renderItem={({ item }) =>
           item.type === 'day' ? <DayHeader row={item} onFold={() => toggle(item.day)} /> : <EntryLine row={item} />}

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react'
 import type { Problem } from '@/domain/checked'
-import type { WallTime } from '@/domain/day'
+import type { DayTime } from '@/domain/day'
 import type { BulkLog } from '@/stores/log-actions'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
 import { FormSheet } from '@/components/ui/form-sheet'
 import { wallTimeOf } from '@/domain/day'
-import { earliestLoggableDay } from '@/domain/day-log'
+import { earliestLoggableDay } from '@/domain/entry-rules'
 import { ENTRY_COUNT } from '@/domain/limits'
 import { parseWhole } from '@/domain/typed-input'
 import { useDayName } from '@/hooks/use-day-name'
@@ -25,8 +25,8 @@ export function BulkSheet(): ReactNode {
   const dayName = useDayName()
   const today = useTrackerPart(tracker => tracker.today)
   const form = useTypedForm({ count: '10' })
-  const [openedAt] = useState(() => wallTimeOf(now()))
-  const [time, setTime] = useState<WallTime | null>(null)
+  const [openedAt] = useState(() => ({ day: today, minute: wallTimeOf(now()).minute }))
+  const [time, setTime] = useState<DayTime | null>(null)
   const [triggerId, setTriggerId] = useState<string | null>(null)
   const count = parseWhole(form.texts.count, ENTRY_COUNT)
   const shownTime = time ?? openedAt

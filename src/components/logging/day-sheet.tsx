@@ -5,7 +5,8 @@ import { Button } from '@/components/ui/button'
 import { CheckRow } from '@/components/ui/check-row'
 import { List } from '@/components/ui/list'
 import { Sheet } from '@/components/ui/sheet'
-import { DAY_MARKS, earliestLoggableDay } from '@/domain/day-log'
+import { DAY_MARKS, markOf } from '@/domain/day-log'
+import { earliestLoggableDay } from '@/domain/entry-rules'
 import { useDayName } from '@/hooks/use-day-name'
 import { useTrackerPart } from '@/hooks/use-tracker'
 import { markDay } from '@/stores/log-actions'
@@ -27,8 +28,8 @@ export function DaySheet({ day }: { day: Day }): ReactNode {
             key={mark}
             label={t(`day.${mark}`)}
             detail={t(`day.${mark}Detail`)}
-            checked={log.mark === mark}
-            onPress={() => markDay(day, log.mark === mark ? null : mark)}
+            checked={markOf(log) === mark}
+            onPress={() => markDay(day, markOf(log) === mark ? null : mark)}
           />
         ))}
       </List>

@@ -7,7 +7,7 @@ import { FormSheet } from '@/components/ui/form-sheet'
 import { Row } from '@/components/ui/layout'
 import { Picker } from '@/components/ui/picker'
 import { TextField } from '@/components/ui/text-field'
-import { earliestLoggableDay, puffsIn } from '@/domain/day-log'
+import { earliestLoggableDay } from '@/domain/entry-rules'
 import { DAY_TOTAL } from '@/domain/limits'
 import { parseWhole } from '@/domain/typed-input'
 import { useDayName } from '@/hooks/use-day-name'
@@ -21,7 +21,7 @@ export function DayTotalSheet({ day: firstDay }: { day: Day }): ReactNode {
   const dayName = useDayName()
   const [day, setDay] = useState(firstDay)
   const today = useTrackerPart(tracker => tracker.today)
-  const logged = useTrackerPart(tracker => puffsIn(tracker.logOn(day).entries))
+  const logged = useTrackerPart(tracker => tracker.logOn(day).total)
   const form = useTypedForm({ total: '' })
   const total = parseWhole(form.texts.total, DAY_TOTAL)
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import type { Checked } from '@/domain/checked'
-import type { Day, WallTime } from '@/domain/day'
+import type { Day, DayTime } from '@/domain/day'
 import type { FieldBinding } from '@/hooks/use-typed-form'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
@@ -44,9 +44,9 @@ export function CountField({ field, count, testID }: CountFieldProps): ReactNode
 }
 
 interface WhenFieldProps {
-  value: WallTime
+  value: DayTime
   days: { min: Day, max: Day }
-  onChange: (value: WallTime) => void
+  onChange: (value: DayTime) => void
 }
 
 export function WhenField({ days, ...picker }: WhenFieldProps): ReactNode {

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
-import type { Day } from '@/domain/day'
-import type { Milestone } from '@/domain/milestones'
+import type { Award as Earning, Milestone } from '@/domain/milestones'
 import Award from 'lucide-react-native/icons/award'
 import Lock from 'lucide-react-native/icons/lock'
 import { useTranslation } from 'react-i18next'
@@ -15,12 +14,12 @@ import { SPACE } from '@/theme/metrics'
 
 const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: '45%', padding: SPACE.md, gap: SPACE.sm } })
 
-export function MilestoneTile({ milestone, earnedOn }: { milestone: Milestone, earnedOn: Day | undefined }): ReactNode {
+export function MilestoneTile({ milestone, award }: { milestone: Milestone, award: Earning | undefined }): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
-  const { title, condition } = useMilestoneText()(milestone)
-  const isEarned = earnedOn !== undefined
-  const detail = isEarned ? t('milestones.earnedOn', { date: format.fullDate(earnedOn) }) : condition
+  const { title, condition } = useMilestoneText()(milestone, award?.currency)
+  const isEarned = award !== undefined
+  const detail = isEarned ? t('milestones.earnedOn', { date: format.fullDate(award.day) }) : condition
   return (
     <Card
       testID="milestone"

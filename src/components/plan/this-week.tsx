@@ -6,19 +6,19 @@ import { Copy } from '@/components/ui/copy'
 import { LeadCard } from '@/components/ui/lead-card'
 import { cutPct } from '@/domain/budget'
 import { budgetOf } from '@/domain/week'
+import { useDecisionText } from '@/hooks/use-decision-text'
 import { useFormat } from '@/hooks/use-language'
-import { useStepText } from '@/hooks/use-step-text'
 import { openSheet } from '@/stores/sheet-store'
 import { LevelSheet } from './level-sheet'
 
 export function ThisWeek({ week }: { week: Week }): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
-  const stepText = useStepText()
+  const decisionText = useDecisionText()
   const { baseline } = week.terms
   const budget = budgetOf(week)
-  const planned = week.step ? stepText(week.step, week.terms) : t('plan.firstWeek')
-  const isChosen = budget !== (week.step?.budget ?? baseline)
+  const planned = week.decision ? decisionText(week.decision, week.terms) : t('plan.firstWeek')
+  const isChosen = budget !== (week.decision?.budget ?? baseline)
   const share = format.percent(cutPct(budget, week.terms) / 100)
 
   return (

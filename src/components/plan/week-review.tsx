@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import type { Step } from '@/domain/budget'
+import type { Decision } from '@/domain/decision'
 import type { LeftOut } from '@/domain/review'
 import type { Tracker } from '@/domain/tracker'
 import type { Week } from '@/domain/week'
@@ -12,19 +12,19 @@ import { BackHeader, Page } from '@/components/ui/page'
 import { isCounted } from '@/domain/day-stat'
 import { correctedBudget, looksUnderLogged, recalculate, reviewDays, withLeftOut } from '@/domain/review'
 import { budgetOf } from '@/domain/week'
-import { useStepText } from '@/hooks/use-step-text'
+import { useDecisionText } from '@/hooks/use-decision-text'
 import { goBack } from '@/lib/navigation'
 import { takeRecalculation } from '@/stores/plan-actions'
 import { ReviewDays } from './review-days'
 
-function Preview({ step, week, onTake }: { step: Step, week: Week, onTake: () => void }): ReactNode {
+function Preview({ decision, week, onTake }: { decision: Decision, week: Week, onTake: () => void }): ReactNode {
   const { t } = useTranslation()
-  const stepText = useStepText()
-  const figures = { budget: step.budget, current: budgetOf(week) }
+  const decisionText = useDecisionText()
+  const figures = { budget: decision.budget, current: budgetOf(week) }
   return (
     <>
       <Copy testID="review-preview" aria-live="polite" type="small" maxScale={1.3}>
-        {`${stepText(step, week.terms)} ${t(figures.budget === figures.current ? 'review.previewSame' : 'review.preview', figures)}`}
+        {`${decisionText(decision, week.terms)} ${t(figures.budget === figures.current ? 'review.previewSame' : 'review.preview', figures)}`}
       </Copy>
       <Button testID="review-take" label={t('review.take', figures)} onPress={onTake} />
     </>
@@ -34,7 +34,7 @@ function Preview({ step, week, onTake }: { step: Step, week: Week, onTake: () =>
 /** A closed week, and how it set the next. Only last week can still change a budget. */
 export function WeekReview({ tracker, index }: { tracker: Tracker, index: number }): ReactNode {
   const { t } = useTranslation()
-  const stepText = useStepText()
+  const decisionText = useDecisionText()
   const [leftOut, setLeftOut] = useState<LeftOut>({})
   const week = tracker.weekAt(index)
   const following = tracker.weekAt(index + 1)
@@ -54,15 +54,15 @@ export function WeekReview({ tracker, index }: { tracker: Tracker, index: number
       footer={
         hasCorrection
           ? (
-              <Preview step={recalculate(tracker, leftOut)!} week={following} onTake={take} />
+              <Preview decision={recalculate(tracker, leftOut)!} week={following} onTake={take} />
             )
           : (
               <Button label={t('common.done')} onPress={goBack} />
             )
       }
     >
-      <LeadCard label={t('review.result', { index: following.index })} figure={following.step!.budget} testID="review-budget">
-        <Copy>{stepText(following.step!, following.terms)}</Copy>
+      <LeadCard label={t('review.result', { index: following.index })} figure={following.decision!.budget} testID="review-budget">
+        <Copy>{decisionText(following.decision!, following.terms)}</Copy>
       </LeadCard>
       {canCorrect && (
         <Copy type="small" tone="soft">

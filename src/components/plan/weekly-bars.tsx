@@ -5,8 +5,8 @@ import { BarChart } from '@/components/ui/bar-chart'
 import { Card } from '@/components/ui/card'
 import { Copy } from '@/components/ui/copy'
 import { averageOf } from '@/domain/budget'
-import { recentWeeks } from '@/domain/outlook'
 import { budgetOf } from '@/domain/week'
+import { recentWeeks } from '@/domain/week-results'
 import { useUsageText } from '@/hooks/use-usage-text'
 
 const WEEKS_SHOWN = 7

@@ -6,16 +6,14 @@ import { Card } from '@/components/ui/card'
 import { Feature } from '@/components/ui/feature'
 import { Meter } from '@/components/ui/figures'
 import { nextMilestone } from '@/domain/milestones'
+import { measuresOfProgress, measuresOfWeek } from '@/domain/progress'
 import { useMilestoneText } from '@/hooks/use-milestone-text'
-import { useRecord } from '@/hooks/use-record'
-import { measuresOfSummary } from '@/stores/milestone-store'
 
 export function NextMilestone({ tracker }: { tracker: Tracker }): ReactNode {
   const { t } = useTranslation()
   const textOf = useMilestoneText()
-  const earned = useRecord('earned')
-  const { saved, ...measures } = measuresOfSummary(tracker.summary)
-  const next = nextMilestone(earned, { logs: 0, ...measures, ...(tracker.profile.cost && { saved }) })
+  const { saved, tags, noPuffDays, ...measures } = measuresOfProgress(tracker.progress)
+  const next = nextMilestone(tracker.earned, { holdWeeks: 0, goalsReached: 0, bestCutPct: 0, ...measuresOfWeek(tracker.week), ...measures, ...(tracker.profile.cost && { saved }) })
   if (!next)
     return null
   const { title, condition } = textOf(next.milestone)

@@ -3,7 +3,7 @@ import type { Tracker } from '@/domain/tracker'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui/card'
 import { Tile, Tiles } from '@/components/ui/figures'
-import { savingsOf } from '@/domain/outlook'
+import { savingsOf } from '@/domain/money'
 import { useFormat } from '@/hooks/use-language'
 
 export function SavingsCard({ tracker }: { tracker: Tracker }): ReactNode {

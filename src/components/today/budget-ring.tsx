@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { Copy } from '@/components/ui/copy'
 import { Column } from '@/components/ui/layout'
 import { Ring } from '@/components/ui/ring'
-import { puffsIn } from '@/domain/day-log'
 import { todayBudget } from '@/domain/tracker'
 import { useTrackerPart } from '@/hooks/use-tracker'
 import { textSize } from '@/theme/text-size'
@@ -12,7 +11,7 @@ const ROOMY_SIZE = 190
 
 export function BudgetRing({ size }: { size: number }): ReactNode {
   const { t } = useTranslation()
-  const total = useTrackerPart(tracker => puffsIn(tracker.todayLog.entries))
+  const total = useTrackerPart(tracker => tracker.todayLog.total)
   const budget = useTrackerPart(todayBudget)
   const balance = t(total > budget ? 'today.overBy' : 'today.left', { puffs: Math.abs(budget - total) })
   const digitSize = Math.round(size * (total < 10_000 ? 0.25 : 0.2))

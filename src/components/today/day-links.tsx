@@ -5,13 +5,14 @@ import ListIcon from 'lucide-react-native/icons/list'
 import { useTranslation } from 'react-i18next'
 import { DaySheet } from '@/components/logging/day-sheet'
 import { List, ListRow } from '@/components/ui/list'
+import { markOf } from '@/domain/day-log'
 import { useTrackerPart } from '@/hooks/use-tracker'
 import { openSheet } from '@/stores/sheet-store'
 
 export function DayLinks(): ReactNode {
   const { t } = useTranslation()
   const today = useTrackerPart(tracker => tracker.today)
-  const mark = useTrackerPart(tracker => tracker.todayLog.mark)
+  const mark = useTrackerPart(tracker => markOf(tracker.todayLog))
   return (
     <List>
       <ListRow

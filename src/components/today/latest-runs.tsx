@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react'
 import type { Run } from '@/domain/runs'
 import Tag from 'lucide-react-native/icons/tag'
-import { memo } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TriggerChoice } from '@/components/triggers/trigger-choice'
 import { triggerIcon } from '@/components/triggers/trigger-icon'
 import { List, ListRow } from '@/components/ui/list'
 import { Sheet } from '@/components/ui/sheet'
-import { dayOf, wallTimeOf } from '@/domain/day'
+import { wallTimeOf } from '@/domain/day'
 import { puffsIn } from '@/domain/day-log'
 import { latestRuns, triggersIn } from '@/domain/runs'
 import { useFormat } from '@/hooks/use-language'
@@ -19,9 +19,10 @@ import { tag } from '@/stores/tag-actions'
 const RUNS_SHOWN = 5
 
 function RunSheet({ run, title }: { run: Run, title: string }): ReactNode {
+  const [day] = useState(useTrackerPart(tracker => tracker.today))
   const [first = null, ...others] = triggersIn(run)
   const choose = (triggerId: string | null): void => {
-    tag(dayOf(run[0]), run, triggerId)
+    tag(day, run, triggerId)
     closeSheet()
   }
   return (

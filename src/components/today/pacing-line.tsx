@@ -3,8 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Copy } from '@/components/ui/copy'
 import { wallTimeOf } from '@/domain/day'
-import { puffsIn } from '@/domain/day-log'
-import { lastPuffAt, minutesSince, usualBy } from '@/domain/pacing'
+import { lastPuffAt, minutesSince, usualBy, usualHours } from '@/domain/pacing'
 import { useNow } from '@/hooks/use-now'
 import { useTrackerPart } from '@/hooks/use-tracker'
 import { offsetAt } from '@/lib/clock'
@@ -30,15 +29,19 @@ function comparisonText(t: TFunction, total: number, usual: number): string {
 export function PacingLine(): ReactNode {
   const { t } = useTranslation()
   const now = useNow(REFRESH_MS)
-  const entries = useTrackerPart(tracker => tracker.todayLog.entries)
-  const summary = useTrackerPart(tracker => tracker.summary)
+  const { entries, total } = useTrackerPart(tracker => tracker.todayLog)
+  const { lastPuffDay } = useTrackerPart(tracker => tracker.progress)
+  const planDay = useTrackerPart(tracker => tracker.planDay)
+  const profile = useTrackerPart(tracker => tracker.profile)
+  const digestOn = useTrackerPart(tracker => tracker.digestOn)
+  const hours = usualHours({ planDay, profile, digestOn })
   // A day total says that there were puffs, but not when.
-  const lastAt = entries.length > 0 ? lastPuffAt(entries) : summary.lastPuffAt
+  const lastAt = total > 0 || lastPuffDay === null ? lastPuffAt(entries) : digestOn(lastPuffDay).lastPuffAt
   const { minute } = wallTimeOf({ at: now, offset: offsetAt(now) })
-  const idleText = t(entries.length === 0 && summary.tally.daysWithLog > 0 ? 'today.noneYet' : 'today.firstHint')
+  const idleText = t(total === 0 && lastPuffDay !== null ? 'today.noneYet' : 'today.firstHint')
   const parts = [
     lastAt === null ? idleText : sinceText(t, minutesSince(lastAt, now)),
-    ...(lastAt !== null && summary.usualHours ? [comparisonText(t, puffsIn(entries), usualBy(minute, summary.usualHours))] : []),
+    ...(lastAt !== null && hours ? [comparisonText(t, total, usualBy(minute, hours, profile.dayEnd.hour))] : []),
   ]
   return (
     <Copy testID="pacing-line" type="small" tone="soft" centered maxScale={1.2}>

@@ -8,13 +8,8 @@ import { StyleSheet } from 'react-native'
 import { BulkSheet } from '@/components/logging/bulk-sheet'
 import { Button } from '@/components/ui/button'
 import { Row } from '@/components/ui/layout'
-import { useDayName } from '@/hooks/use-day-name'
-import { useTrackerPart } from '@/hooks/use-tracker'
-import { restoreEntries } from '@/stores/entry-actions'
-import { undoLast } from '@/stores/log-actions'
-import { useLogSession } from '@/stores/log-session'
+import { useUndo } from '@/hooks/use-undo'
 import { openSheet } from '@/stores/sheet-store'
-import { showToast } from '@/stores/toast-store'
 import { SPACE } from '@/theme/metrics'
 
 const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1, gap: SPACE.xs, paddingHorizontal: SPACE.sm } })
@@ -22,21 +17,7 @@ const ACTION = { look: 'secondary', compact: true, maxScale: 1, style: styles.ac
 
 export function QuickActions(): ReactNode {
   const { t } = useTranslation()
-  const dayName = useDayName()
-  const hasEntries = useTrackerPart(tracker => tracker.todayLog.entries.length > 0)
-  const hasAdditions = useLogSession(session => session.additions.length > 0)
-
-  const undo = (): void => {
-    const undone = undoLast()
-    if (!undone)
-      return
-    const { day, puffs, total, entries, mark } = undone
-    showToast({
-      text: `${t('today.undone', { count: puffs })} · ${dayName(day)}: ${total}`,
-      // One puff is quicker to tap again.
-      action: puffs > 1 ? { label: t('today.putBack'), run: () => restoreEntries(day, entries, mark) } : undefined,
-    })
-  }
+  const { canUndo, undo } = useUndo()
 
   return (
     <Row>
@@ -46,7 +27,7 @@ export function QuickActions(): ReactNode {
         repeatable
         icon={Undo2}
         label={t('common.undo')}
-        disabled={!hasEntries && !hasAdditions}
+        disabled={!canUndo}
         onPress={undo}
       />
       <Button

@@ -1,21 +1,21 @@
 import type { RecordKey } from './records'
+import type { CounterReading } from '@/domain/counter'
 import type { Craving } from '@/domain/craving'
-import type { Day } from '@/domain/day'
+import type { CalendarDate, Day } from '@/domain/day'
+import type { DayDigest } from '@/domain/day-digest'
 import type { DayLog } from '@/domain/day-log'
 import type { Earned } from '@/domain/milestones'
-import type { PlanClock } from '@/domain/plan-clock'
 import type { Contact, Profile } from '@/domain/profile'
 import type { Answered } from '@/domain/prompts'
-import type { WeekTotals } from '@/domain/tally'
-import type { Summary } from '@/domain/tracker'
+import type { Checkpoint } from '@/domain/stored'
 import type { Trigger } from '@/domain/triggers'
 import type { Week } from '@/domain/week'
 import type { Entitlement } from '@/lib/billing/types'
 import type { Language } from '@/locales/languages'
 import type { ThemeChoice } from '@/theme/choices'
-import { dayFromIso, isoDate } from '@/domain/day'
+import { dayFromIso, isoDate, wallTimeOf } from '@/domain/day'
 import { decodeLog, encodeLog } from './log-format'
-import { recordKey, SUMMARY_KEY } from './records'
+import { recordKey } from './records'
 import * as schemas from './schemas'
 import { keysUnder } from './writer'
 
@@ -25,34 +25,45 @@ export interface Preferences {
   theme: ThemeChoice
 }
 
-const LOG = 'log/'
-const WEEK = 'week/'
-
 export const KEYS = {
+  format: recordKey<number>('format', schemas.ordinal),
   preferences: recordKey<Preferences>('preferences', schemas.preferences),
   profile: recordKey<Profile>('profile', schemas.profile),
-  planClock: recordKey<PlanClock>('plan-clock', schemas.planClock),
-  summary: recordKey<Summary>(SUMMARY_KEY, schemas.summary),
   triggers: recordKey<Trigger[]>('triggers', schemas.triggers),
   earned: recordKey<Earned>('milestones', schemas.earned),
   answered: recordKey<Answered>('prompts', schemas.answered),
   contact: recordKey<Contact | null>('contact', schemas.contact),
-  cravings: recordKey<Craving[]>('cravings', schemas.cravings),
+  counter: recordKey<CounterReading | null>('counter', schemas.counter),
+  lastBulkCount: recordKey<number>('last-bulk-count', schemas.ordinal),
+  lastBackupAt: recordKey<number | null>('last-backup', schemas.instantOrNever),
   entitlement: recordKey<Entitlement>('entitlement', schemas.entitlement),
-  week: (index: number): RecordKey<Week> => recordKey<Week>(`${WEEK}${index}`, schemas.week),
-  totals: (index: number): RecordKey<WeekTotals> => recordKey<WeekTotals>(`totals/${index}`, schemas.weekTotals),
-  log: (day: Day): RecordKey<DayLog> => ({ name: `${LOG}${isoDate(day)}`, decode: decodeLog, encode: encodeLog }),
+  log: (day: Day): RecordKey<DayLog> => ({ name: `log/${isoDate(day)}`, role: 'log', decode: decodeLog, encode: encodeLog }),
+  week: (startDay: Day): RecordKey<Week> => recordKey<Week>(`week/${isoDate(startDay)}`, schemas.week),
+  cravings: (utcDate: CalendarDate): RecordKey<Craving[]> => recordKey(`cravings/${isoDate(utcDate)}`, schemas.cravings),
+  takenPresses: (utcDate: CalendarDate): RecordKey<string[]> => recordKey(`presses/${isoDate(utcDate)}`, schemas.pressIds),
+
+  checkpoint: recordKey<Checkpoint>('checkpoint', schemas.checkpoint, 'cache'),
+  cravingsPassed: recordKey<number>('cravings-passed', schemas.count, 'cache'),
+  digest: (day: Day): RecordKey<DayDigest> => recordKey<DayDigest>(`digest/${isoDate(day)}`, schemas.digest, 'cache'),
 }
 
+export function utcDateOf(at: number): CalendarDate {
+  return wallTimeOf({ at, offset: 0 }).date
+}
+
+function storedDates(prefix: string): number[] {
+  return keysUnder(prefix).map(key => dayFromIso(key.slice(prefix.length))).filter(Number.isInteger).sort((one, other) => one - other)
+}
+
+// Each of these lists is oldest first.
 export function storedDays(): Day[] {
-  return keysUnder(LOG)
-    .sort()
-    .map(key => dayFromIso(key.slice(LOG.length)))
+  return storedDates('log/') as Day[]
 }
 
-/** Newest first. */
-export function storedWeeks(): number[] {
-  return keysUnder(WEEK)
-    .map(key => Number(key.slice(WEEK.length)))
-    .sort((one, other) => other - one)
+export function storedWeekStarts(): Day[] {
+  return storedDates('week/') as Day[]
+}
+
+export function storedCravingDates(): CalendarDate[] {
+  return storedDates('cravings/') as CalendarDate[]
 }

@@ -1,7 +1,7 @@
 import type { DayLog, Entry } from '@/domain/day-log'
 import * as z from 'zod/mini'
-import { DAY_MARKS, ENTRY_KINDS } from '@/domain/day-log'
-import { ENTRY_COUNT } from '@/domain/limits'
+import { EMPTY_LOG, ENTRY_KINDS, withEntries } from '@/domain/day-log'
+import { DAY_TOTAL } from '@/domain/limits'
 
 /** A plain tap, which most entries are, stops after `count`. */
 type Row = [
@@ -41,15 +41,16 @@ function isRow(row: unknown): boolean {
     Array.isArray(row)
     && isInstant(row[0])
     && isIntegerIn(row[1], -DAY_MINUTES, DAY_MINUTES)
-    && isIntegerIn(row[2], ENTRY_COUNT.min, ENTRY_COUNT.max)
+    && isIntegerIn(row[2], 1, DAY_TOTAL.max)
     && (row.length === 3 || hasDetails(row))
   )
 }
 
 const storedLog = z.object({
   entries: z.custom<Row[]>(rows => Array.isArray(rows) && rows.every(isRow)),
-  mark: z.nullable(z.enum(DAY_MARKS)),
   opened: z.boolean(),
+  statedTotal: z.nullish(z.int().check(z.nonnegative())),
+  isLeftOut: z.optional(z.boolean()),
 })
 
 function rowOf({ at, offset, count, triggerId, kind, id, updatedAt }: Entry): Row {
@@ -70,11 +71,33 @@ function entryOf(row: Row): Entry {
   }
 }
 
-export function encodeLog(log: DayLog): z.infer<typeof storedLog> {
-  return { ...log, entries: log.entries.map(rowOf) }
+/** The rows of the last log encoded, without the newest, which the next tap may join or tag. */
+let settled: { entries: Entry[], rows: string } = { entries: [], rows: '' }
+
+function startsWith(entries: readonly Entry[], first: readonly Entry[]): boolean {
+  let position = 0
+  while (position < first.length && entries[position] === first[position]) position++
+  return position === first.length && entries.length > position
+}
+
+function encodeRows(entries: readonly Entry[]): string {
+  return JSON.stringify(entries.map(rowOf)).slice(1, -1)
+}
+
+/** A tap encodes its own row, not the whole day again. */
+export function encodeLog({ entries, opened, statedTotal, isLeftOut }: DayLog): string {
+  if (!startsWith(entries, settled.entries))
+    settled = { entries: [], rows: '' }
+  const added = entries.slice(settled.entries.length, -1)
+  if (added.length > 0) {
+    added.forEach(entry => settled.entries.push(entry))
+    settled.rows += `${encodeRows(added)},`
+  }
+  const flags = JSON.stringify({ opened, statedTotal: statedTotal ?? undefined, isLeftOut: isLeftOut || undefined })
+  return `{"entries":[${settled.rows}${encodeRows(entries.slice(-1))}],${flags.slice(1)}`
 }
 
 export function decodeLog(json: unknown): DayLog {
-  const log = storedLog.parse(json)
-  return { ...log, entries: log.entries.map(entryOf) }
+  const { entries, opened, statedTotal = null, isLeftOut = false } = storedLog.parse(json)
+  return withEntries({ ...EMPTY_LOG, opened, statedTotal, isLeftOut }, entries.map(entryOf))
 }

@@ -4,11 +4,11 @@ import { MilestoneTile } from '@/components/milestones/milestone-tile'
 import { TabPage } from '@/components/shell/tab-page'
 import { Row } from '@/components/ui/layout'
 import { MILESTONES } from '@/domain/milestones'
-import { useRecord } from '@/hooks/use-record'
+import { useTrackerPart } from '@/hooks/use-tracker'
 
 export default function Milestones(): ReactNode {
   const { t } = useTranslation()
-  const earned = useRecord('earned')
+  const earned = useTrackerPart(tracker => tracker.earned)
   return (
     <TabPage
       title={t('tab.milestones')}
@@ -16,7 +16,7 @@ export default function Milestones(): ReactNode {
     >
       <Row wrap style={{ alignItems: 'stretch' }}>
         {MILESTONES.map(milestone => (
-          <MilestoneTile key={milestone.key} milestone={milestone} earnedOn={earned[milestone.key]} />
+          <MilestoneTile key={milestone.key} milestone={milestone} award={earned[milestone.key]} />
         ))}
       </Row>
     </TabPage>

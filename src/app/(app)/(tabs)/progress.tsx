@@ -14,7 +14,7 @@ export default function Progress(): ReactNode {
   const tracker = useTracker()
   return (
     <TabPage title={t('tab.progress')}>
-      <LeadCard label={t('progress.days')} figure={tracker.summary.tally.progressDays} testID="progress-days">
+      <LeadCard label={t('progress.days')} figure={tracker.progress.progressDays} testID="progress-days">
         <Copy type="small" tone="soft">
           {t('progress.daysBody')}
         </Copy>

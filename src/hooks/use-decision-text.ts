@@ -1,9 +1,10 @@
-import type { Step, Terms } from '@/domain/budget'
+import type { Terms } from '@/domain/budget'
+import type { Decision } from '@/domain/decision'
 import { useTranslation } from 'react-i18next'
 import { averageOf } from '@/domain/budget'
 
-/** The rule's arithmetic in plain words. Every figure comes from the step itself. */
-export function useStepText(): (step: Step, terms: Terms) => string {
+/** The rule's arithmetic in plain words. Every figure comes from the decision itself. */
+export function useDecisionText(): (decision: Decision, terms: Terms) => string {
   const { t } = useTranslation()
   return ({ usage, reason, budget, previousBudget: previous }, { pacePct: pct }) =>
     [

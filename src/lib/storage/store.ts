@@ -1,0 +1,58 @@
+import type { Write } from './writer'
+import * as z from 'zod/mini'
+import { scrubDisk } from './disk'
+import { useStorageHealth } from './health'
+import { KEYS } from './keys'
+import { FORMAT_VERSION, migrate } from './migrations'
+import { forgetRecords, read, recordKey } from './records'
+import { setAside, transact } from './transaction'
+import { commit, discardUnsaved, JOURNAL_KEY, keysUnder, readText, replayJournal } from './writer'
+
+/** Every format writes its journal in this shape, and a migration's journal holds the new version. */
+const JOURNAL = recordKey(JOURNAL_KEY, z.array(z.tuple([z.string(), z.nullable(z.string())])))
+
+/** A damaged journal may have been half applied, so no cache can be trusted. */
+function writesAfterDamage(text: string): Write[] {
+  const caches = [KEYS.checkpoint.name, ...keysUnder('digest/')]
+  useStorageHealth.setState({ foundDamage: true })
+  return [setAside(JOURNAL_KEY, text), ...caches.map((key): Write => ({ key, text: null, role: 'cache' }))]
+}
+
+/** Forgets what was read. True if a newer version of the app made the store, which must then be left as it is. */
+export function isFromNewerApp(): boolean {
+  forgetRecords()
+  const versions = [read(KEYS.format), read(JOURNAL)?.find(([key]) => key === KEYS.format.name)?.[1]]
+  const isNewer = versions.some(version => Number(version) > FORMAT_VERSION)
+  forgetRecords()
+  if (isNewer)
+    discardUnsaved()
+  return isNewer
+}
+
+/** Finishes a change that was cut short, and brings the store to the current format. */
+export function prepareStore(): void {
+  const journal = readText(JOURNAL_KEY)
+  if (journal !== undefined) {
+    // What this run could not save yet is newer than the journal that it left.
+    if (useStorageHealth.getState().hasUnsaved)
+      commit()
+    else replayJournal(read(JOURNAL)?.map(([key, text]) => ({ key, text })) ?? writesAfterDamage(journal))
+    forgetRecords()
+  }
+  if (read(KEYS.format) !== FORMAT_VERSION)
+    migrate(read(KEYS.format) ?? 1)
+  // MMKV overwrites a store of one key in place, which a kill can empty. This keeps a second key beside the format.
+  if (!read(KEYS.preferences))
+    transact(({ write }) => write(KEYS.preferences, { language: null, theme: 'system' }))
+}
+
+export function wipeStore(): void {
+  try {
+    scrubDisk()
+  }
+  finally {
+    discardUnsaved()
+    forgetRecords()
+    useStorageHealth.setState({ hasUnsaved: false, foundDamage: false })
+  }
+}
