@@ -16,7 +16,7 @@ import { useTypedForm } from '@/hooks/use-typed-form'
 import { setDayTotal } from '@/stores/log-actions'
 import { showToast } from '@/stores/toast-store'
 
-export function DayTotalSheet({ day: firstDay }: { day: Day }): ReactNode {
+export function DayTotalSheet({ day: firstDay, onSaved }: { day: Day, onSaved?: () => void }): ReactNode {
   const { t } = useTranslation()
   const dayName = useDayName()
   const [day, setDay] = useState(firstDay)
@@ -27,8 +27,10 @@ export function DayTotalSheet({ day: firstDay }: { day: Day }): ReactNode {
 
   const save = (value: { day: Day, total: number }): Problem | undefined => {
     const problem = setDayTotal(value.day, value.total)
-    if (!problem)
+    if (!problem) {
       showToast({ text: t('day.totalSaved', { day: dayName(value.day), total: value.total }) })
+      onSaved?.()
+    }
     return problem
   }
 
