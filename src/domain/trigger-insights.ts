@@ -16,12 +16,12 @@ export interface TriggerInsights {
   hours: number[]
 }
 
-/** Over the days from `first` to today. */
-export function insightsOf(tracker: Tracker, first: Day): TriggerInsights {
+/** Over the days from `first` to `last`, both included. */
+export function insightsOf(tracker: Pick<Tracker, 'today' | 'digestOn'>, first: Day, last: Day = tracker.today): TriggerInsights {
   const byTrigger = new Map<string, number>()
   const hours = emptyHours()
   let puffs = 0
-  for (const digest of daysFrom(first, Math.max(0, tracker.today - first + 1)).map(tracker.digestOn)) {
+  for (const digest of daysFrom(first, Math.max(0, last - first + 1)).map(tracker.digestOn)) {
     puffs += digest.total
     digest.hours.forEach((count, hour) => (hours[hour]! += count))
     digest.triggers.forEach(({ id, puffs: tagged }) => byTrigger.set(id, (byTrigger.get(id) ?? 0) + tagged))
@@ -30,4 +30,9 @@ export function insightsOf(tracker: Tracker, first: Day): TriggerInsights {
     .map(([triggerId, tagged]) => ({ triggerId, puffs: tagged }))
     .sort((one, other) => other.puffs - one.puffs)
   return { puffs, untagged: shares.reduce((left, share) => left - share.puffs, puffs), shares, hours }
+}
+
+/** Null when nothing in those days is tagged. */
+export function topTrigger(tracker: Pick<Tracker, 'today' | 'digestOn'>, first: Day, last: Day): TriggerShare | null {
+  return insightsOf(tracker, first, last).shares[0] ?? null
 }

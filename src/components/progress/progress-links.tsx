@@ -6,21 +6,24 @@ import Tag from 'lucide-react-native/icons/tag'
 import TrendingDown from 'lucide-react-native/icons/trending-down'
 import { useTranslation } from 'react-i18next'
 import { List, ListRow } from '@/components/ui/list'
-import { insightsOf } from '@/domain/trigger-insights'
+import { addDays, DAYS_IN_WEEK } from '@/domain/day'
+import { topTrigger } from '@/domain/trigger-insights'
 import { useTriggerName } from '@/hooks/use-trigger-name'
 
 export function ProgressLinks({ tracker }: { tracker: Tracker }): ReactNode {
   const { t } = useTranslation()
   const nameOf = useTriggerName()
-  const [top] = insightsOf(tracker, tracker.week.startDay).shares
-  const topText = top ? `${nameOf(top.triggerId)} (${t('common.puffs', { count: top.puffs })})` : t('progress.noTopTrigger')
+  const top = topTrigger(tracker, addDays(tracker.today, 1 - DAYS_IN_WEEK), tracker.today)
+  const topText = top
+    ? t('insights.top', { trigger: nameOf(top.triggerId), puffs: t('common.puffs', { count: top.puffs }) })
+    : t('insights.noTop')
   return (
     <List>
       <ListRow icon={ListIcon} label={t('history.title')} onPress={() => router.navigate('/history')} />
       <ListRow
         icon={Tag}
         label={t('insights.title')}
-        detail={t('progress.topTrigger', { trigger: topText })}
+        detail={topText}
         onPress={() => router.navigate('/triggers')}
       />
       <ListRow icon={TrendingDown} label={t('plan.title')} onPress={() => router.navigate('/plan')} />
