@@ -3,6 +3,7 @@ import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics'
 import { router } from 'expo-router'
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native'
 import * as money from '@/domain/money'
+import * as outlook from '@/domain/outlook'
 import {
   act,
   fireEvent,
@@ -117,7 +118,7 @@ it('offers to try again when a screen cannot be drawn, with the log intact', asy
   const quiet = jest.spyOn(console, 'error').mockImplementation(() => {})
   await openSetUpApp()
   await press('log-puff')
-  const broken = jest.spyOn(money, 'outlookOf').mockImplementation(() => {
+  const broken = jest.spyOn(outlook, 'outlookOf').mockImplementation(() => {
     throw new Error('broken')
   })
   await press('week-banner')
