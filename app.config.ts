@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config'
 import manifest from './package.json'
 import product from './src/config/product.json'
 import unusedPermissions from './src/config/unused-android-permissions.json'
+import widget from './src/config/widget.json'
 
 const LANGUAGES = ['en', 'pl', 'de', 'fr', 'ko']
 const LIGHT_PAGE = '#F7F7F8'
@@ -26,7 +27,7 @@ const android: ExpoConfig['android'] = {
   package: identity.bundleId,
   versionCode: product.buildNumber,
   allowBackup: false,
-  // Expo's template and the libraries behind expo-notifications ask for these.
+  // Expo's template, and the libraries behind reminders and the widget, ask for these.
   blockedPermissions: Object.values(unusedPermissions).flat(),
   adaptiveIcon: {
     foregroundImage: './src/assets/adaptive-icon.png',
@@ -34,6 +35,36 @@ const android: ExpoConfig['android'] = {
     backgroundColor: LIGHT_PAGE,
   },
 }
+
+// The widget pickers cannot follow the app's language, so the widget's name there has no words.
+const WIDGET_LABEL = '+1'
+
+const widgetPlugins: ExpoConfig['plugins'] = [
+  './plugins/without-live-activities',
+  ['expo-widgets', {
+    bundleIdentifier: `${identity.bundleId}.widget`,
+    groupIdentifier: `group.${identity.bundleId}`,
+    widgets: [{
+      name: widget.name,
+      displayName: WIDGET_LABEL,
+      description: '',
+      ios: { supportedFamilies: ['systemSmall'], contentMarginsDisabled: true },
+    }],
+  }],
+  ['react-native-android-widget', {
+    widgets: [{
+      name: widget.name,
+      label: WIDGET_LABEL,
+      previewImage: './src/assets/widget-preview.png',
+      minWidth: '110dp',
+      minHeight: '110dp',
+      targetCellWidth: 2,
+      targetCellHeight: 2,
+      // Android's shortest period. Nothing else wakes the widget when a day ends.
+      updatePeriodMillis: 30 * 60_000,
+    }],
+  }],
+]
 
 const plugins: ExpoConfig['plugins'] = [
   'expo-router',
@@ -50,10 +81,11 @@ const plugins: ExpoConfig['plugins'] = [
       dark: { image: './src/assets/splash-dark.png', backgroundColor: DARK_PAGE },
     },
   ],
-  // Plugins edit a file in reverse order, so this one must be listed before expo-notifications.
+  // Plugins edit a file in reverse order, so this one must be listed before expo-notifications and expo-widgets.
   './plugins/without-push-entitlement',
   ['expo-notifications', { icon: './src/assets/notification-icon.png', color: ACCENT }],
   ['./plugins/with-link-queries', ['tel', 'sms']],
+  ...(product.widgets ? widgetPlugins : ['./plugins/without-widget-pod']),
 ]
 
 const config: ExpoConfig = {

@@ -19,7 +19,7 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     // These run no platform code, so one preset is enough.
-    project('ios', ['domain', 'stores', 'project']),
+    project('ios', ['domain', 'stores', 'project', 'widget']),
     ...['ios', 'android'].flatMap(platform => [project(platform, ['lib']), project(platform, ['screens'], ['screen-doubles'])]),
   ],
 }

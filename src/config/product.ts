@@ -4,6 +4,8 @@ interface Product {
   name: string
   bundleId: string
   buildNumber: number
+  /** False builds the app without the home-screen widgets and their native code. */
+  widgets: boolean
   premiumProductId: string
   privacyUrl: string
   termsUrl: string

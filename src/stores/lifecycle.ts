@@ -12,12 +12,18 @@ import { readStored } from './repository'
 import { publish, trackerAt, update, useTrackerStore, writeLog } from './tracker-store'
 
 let repair: ReturnType<typeof setTimeout> | undefined
+let catchUp = (): void => {}
 
 // Any transaction sets aside what was found, so an empty one is enough.
 onDamageFound(() => {
   clearTimeout(repair)
   repair = setTimeout(() => update(recoverPlan))
 })
+
+/** Lets what was logged outside the app come in first, so that no day or week ends without it. */
+export function beforeRollover(run: () => void): void {
+  catchUp = run
+}
 
 /** False, with the app closed to any change, if a newer version made the store. */
 function reload(): boolean {
@@ -36,15 +42,25 @@ export function loadStore(): void {
   clearFreshMilestones()
   if (reload()) {
     prepareStore()
+    catchUp()
     update(recoverPlan)
   }
 }
 
-export function returnToForeground(): void {
+/** Rolls the day over if it has ended. That is not an app open. */
+export function followClock(): void {
   refreshZone()
-  if (!useTrackerStore.getState().tracker)
+  if (useTrackerStore.getState().tracker) {
+    catchUp()
+    trackerAt(now())
+  }
+}
+
+export function returnToForeground(): void {
+  followClock()
+  const { tracker } = useTrackerStore.getState()
+  if (!tracker)
     return
-  const tracker = trackerAt(now())
   const { today, todayLog } = tracker
   if (countsAsOpen(readStored(read)!, tracker))
     update(transaction => writeLog(transaction, today, { ...todayLog, opened: true }, today))
@@ -57,13 +73,6 @@ export function launch(): void {
 
 export function finishOnboarding(answers: Answers): void {
   update(transaction => startPlan(transaction, createProfile(answers, dayOf(now(), MIDNIGHT))))
-}
-
-/** Rolls the day over if it has ended with the app open. That is not an app open. */
-export function followClock(): void {
-  refreshZone()
-  if (useTrackerStore.getState().tracker)
-    trackerAt(now())
 }
 
 /** Shows what another browser tab saved, so that the next tap here does not write over it. */

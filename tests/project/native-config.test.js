@@ -5,10 +5,13 @@ import path from 'node:path'
 import plist from '@expo/plist'
 import { AndroidConfig } from 'expo/config-plugins'
 import { PRODUCT } from '@/config/product'
+import widget from '@/config/widget.json'
 
 const ROOT = path.resolve(__dirname, '../..')
-const INPUTS = ['package.json', 'app.config.ts', 'plugins', 'modules', 'src/config', 'src/assets']
+const INPUTS = ['package.json', 'app.config.ts', 'react-native.config.js', 'plugins', 'modules', 'src/config', 'src/assets']
 const LANGUAGES = ['en', 'pl', 'de', 'fr', 'ko']
+const APP_TARGET = 'ios/!(ExpoWidgetsTarget)'
+const WIDGET_TARGET = 'ios/ExpoWidgetsTarget'
 
 let copy
 let manifest
@@ -39,17 +42,28 @@ function linkedBillingModule(platform) {
   return modules.find(module => module.packageName === 'store-billing')
 }
 
-beforeAll(async () => {
-  copy = fs.mkdtempSync(path.join(os.tmpdir(), 'native-config-'))
-  for (const input of INPUTS) fs.cpSync(path.join(ROOT, input), path.join(copy, input), { recursive: true })
-  fs.symlinkSync(path.join(ROOT, 'node_modules'), path.join(copy, 'node_modules'), 'junction')
+function linkedPackages(platform) {
+  const { modules } = JSON.parse(run('expo/bin/autolinking', `resolve --json --platform ${platform}`))
+  const { dependencies } = JSON.parse(run('expo/bin/autolinking', `react-native-config --json --platform ${platform}`))
+  return [...modules.map(module => module.packageName), ...Object.keys(dependencies)]
+}
+
+async function generate({ widgets }) {
+  fs.writeFileSync(path.join(copy, 'src/config/product.json'), JSON.stringify({ ...PRODUCT, widgets }))
   run('expo/bin/cli', 'prebuild --no-install')
   // A second run over the first one's output shows that the plugins add nothing twice.
   run('expo/bin/cli', 'prebuild --no-install --no-clean')
 
   const manifestPath = path.join(copy, 'android/app/src/main/AndroidManifest.xml')
   manifest = (await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath)).manifest
-  info = plist.parse(read('ios/*/Info.plist'))
+  info = plist.parse(read(`${APP_TARGET}/Info.plist`))
+}
+
+beforeAll(() => {
+  copy = fs.mkdtempSync(path.join(os.tmpdir(), 'native-config-'))
+  for (const input of INPUTS) fs.cpSync(path.join(ROOT, input), path.join(copy, input), { recursive: true })
+  fs.symlinkSync(path.join(ROOT, 'node_modules'), path.join(copy, 'node_modules'), 'junction')
+  return generate({ widgets: true })
 })
 
 afterAll(() => fs.rmSync(copy, { recursive: true }))
@@ -66,6 +80,7 @@ describe('the Android project', () => {
         'SYSTEM_ALERT_WINDOW',
         'READ_EXTERNAL_STORAGE',
         'WRITE_EXTERNAL_STORAGE',
+        'FOREGROUND_SERVICE',
         'com.google.android.c2dm.permission.RECEIVE',
       ]),
     )
@@ -95,6 +110,12 @@ describe('the Android project', () => {
     expect(read('android/app/src/main/res/values-night/colors.xml')).toContain('"splashscreen_background">#000000')
   })
 
+  it('has one widget, which other apps cannot press, and which wakes every half hour', () => {
+    expect(manifest.application[0].receiver.map(({ $ }) => [$['android:name'], $['android:exported']])).toEqual([[`.widget.${widget.name}`, 'false']])
+    expect(read('android/app/src/main/res/xml/widgetprovider_*.xml')).toContain('updatePeriodMillis="1800000"')
+    expect(linkedPackages('android').filter(name => name.includes('widget'))).toEqual(['react-native-android-widget'])
+  })
+
   it('links the billing module', () => {
     const [{ classifier }] = linkedBillingModule('android').projects[0].modules
     expect(read(`modules/store-billing/android/src/main/java/${classifier.replaceAll('.', '/')}.kt`)).toContain(
@@ -110,9 +131,22 @@ describe('the iOS project', () => {
     expect(read('ios/*/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider')
   })
 
-  it('has no entitlement and no background mode', () => {
-    expect(plist.parse(read('ios/*/*.entitlements'))).toEqual({})
+  it('has no entitlement but the widget’s App Group, no background mode and no Live Activities', () => {
+    for (const target of [APP_TARGET, WIDGET_TARGET])
+      expect(plist.parse(read(`${target}/*.entitlements`))).toEqual({ 'com.apple.security.application-groups': [`group.${PRODUCT.bundleId}`] })
     expect(info.UIBackgroundModes).toBeUndefined()
+    expect(info.NSSupportsLiveActivities).toBeUndefined()
+  })
+
+  it('lacks the keys that would move the store into the App Group', () => {
+    expect(Object.keys(info).filter(key => key.startsWith('AppGroup'))).toEqual([])
+  })
+
+  it('has one small widget, in one extension', () => {
+    expect(read(`${WIDGET_TARGET}/${widget.name}.swift`)).toContain('.supportedFamilies([.systemSmall])')
+    expect(read('ios/*.xcodeproj/project.pbxproj').match(/product-type.app-extension/g)).toHaveLength(1)
+    expect(read('ios/*.xcodeproj/project.pbxproj')).toContain(`"${PRODUCT.bundleId}.widget"`)
+    expect(read('ios/Podfile')).toMatch(/use_expo_modules!$/m)
   })
 
   it('asks for no protected resource in a release', () => {
@@ -143,5 +177,35 @@ it('gives the development variant an identity of its own', () => {
   const config = JSON.parse(run('expo/bin/cli', 'config --json', 'development'))
   expect(config.ios.bundleIdentifier).toBe(`${PRODUCT.bundleId}.dev`)
   expect(config.android.package).toBe(`${PRODUCT.bundleId}.dev`)
+  expect(config.plugins.find(([name]) => name === 'expo-widgets')[1].groupIdentifier).toBe(`group.${PRODUCT.bundleId}.dev`)
   expect(info.CFBundleURLTypes.flatMap(type => type.CFBundleURLSchemes)).not.toContain(config.scheme)
+})
+
+describe('with widgets switched off', () => {
+  beforeAll(() => generate({ widgets: false }))
+
+  it('leaves the widget and its library out of the Android project', () => {
+    expect(JSON.stringify(manifest)).not.toMatch(/widget/i)
+    expect(fs.globSync(`android/**/*${widget.name}*`, { cwd: copy })).toEqual([])
+    expect(linkedPackages('android').filter(name => name.includes('widget'))).toEqual([])
+    expect(permissions({ removed: false }).sort()).toEqual(['INTERNET', 'VIBRATE'])
+  })
+
+  it('leaves the extension, its pod and every entitlement out of the iOS project', () => {
+    expect(read('ios/*.xcodeproj/project.pbxproj') + JSON.stringify(info)).not.toMatch(/widget/i)
+    expect(read('ios/Podfile').match(/.*widget.*/gi)).toEqual([`  use_expo_modules!(exclude: ['expo-widgets'])`])
+    expect(plist.parse(read('ios/*/*.entitlements'))).toEqual({})
+  })
+
+  it('leaves the widget’s code out of the bundle', () => {
+    const resolveWidget = (widgets) => {
+      jest.resetModules()
+      jest.doMock('expo/metro-config', () => ({ getDefaultConfig: () => ({ resolver: {} }) }))
+      jest.doMock('../../src/config/product.json', () => ({ widgets }))
+      const [, name] = /'(.*widget.*)'/.exec(fs.readFileSync(path.join(ROOT, 'src/entry.ts'), 'utf8'))
+      const context = { originModulePath: 'src/entry.ts', resolveRequest: () => ({ type: 'sourceFile' }) }
+      return require('../../metro.config').resolver.resolveRequest(context, name, 'ios').type
+    }
+    expect([true, false].map(resolveWidget)).toEqual(['sourceFile', 'empty'])
+  })
 })

@@ -1,0 +1,2 @@
+// A browser has no widget. Phones take the `.ios` and `.android` siblings.
+export {}
