@@ -52,7 +52,7 @@ function dayAtWallTime({ date, minute }: WallTime, { hour, begunDay }: DayEnd): 
   return (minute < hour * 60 && date !== (begunDay as number | null) ? date - 1 : date) as Day
 }
 
-export function dayOf(moment: Moment, dayEnd: DayEnd = MIDNIGHT): Day {
+export function dayOf(moment: Moment, dayEnd: DayEnd): Day {
   return dayAtWallTime(wallTimeOf(moment), dayEnd)
 }
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { addDays, clockText, dayFromIso, dayOf, isoDate, MIDNIGHT, minuteFromClockText, momentAt, wallTimeOf } from '@/domain/day'
+import { addDays, clockText, dayFromIso, dayOf, isoDate, MIDNIGHT, minuteFromClockText, momentAt, wallTimeDuring, wallTimeOf, withEndHour } from '@/domain/day'
 import { weekIndexOn, weekStartOf } from '@/domain/week'
 
 fc.configureGlobal({ seed: 1 })
@@ -41,4 +41,29 @@ it('takes the first instant of a time that occurs twice', () => {
   const offsetAt = at => (at < Date.parse('2027-11-07T06:00Z') ? -240 : -300)
   const moment = momentAt({ date: dayFromIso('2027-11-07'), minute: 90 }, offsetAt)
   expect([moment.at, isoDate(dayOf(moment, MIDNIGHT))]).toEqual([Date.parse('2027-11-07T05:30Z'), '2027-11-07'])
+})
+
+describe('a day that ends after midnight', () => {
+  const hour = fc.nat(6)
+  const moment = fc.record({ at: fc.nat(3 * 1440).map(minutes => minutes * 60_000), offset: fc.constantFrom(-600, 0, 345, 840) })
+
+  it('finds the calendar date of any time in it', () => {
+    fc.assert(fc.property(moment, hour, (now, endHour) => {
+      const dayEnd = { hour: endHour, begunDay: null }
+      expect(wallTimeDuring({ day: dayOf(now, dayEnd), minute: wallTimeOf(now).minute }, dayEnd)).toEqual(wallTimeOf(now))
+    }))
+  })
+
+  it('neither goes back nor skips a day, however often the hour is changed', () => {
+    fc.assert(fc.property(moment, fc.array(fc.tuple(fc.nat(600), hour), { maxLength: 20 }), (start, changes) => {
+      let [now, dayEnd] = [start, MIDNIGHT]
+      for (const [minutes, endHour] of changes) {
+        const later = { ...now, at: now.at + minutes * 60_000 }
+        const changed = withEndHour(dayEnd, endHour, later)
+        expect([0, 1]).toContain(dayOf(later, dayEnd) - dayOf(now, dayEnd))
+        expect([0, 1]).toContain(dayOf(later, changed) - dayOf(later, dayEnd));
+        [now, dayEnd] = [later, changed]
+      }
+    }))
+  })
 })

@@ -6,7 +6,7 @@ import { CostFields } from '@/components/setup/cost-fields'
 import { GoalField } from '@/components/setup/goal-field'
 import { PaceChoice } from '@/components/setup/pace-choice'
 import { ReminderTime } from '@/components/setup/reminder-time'
-import { dayOf } from '@/domain/day'
+import { dayOf, MIDNIGHT } from '@/domain/day'
 import { now } from '@/lib/clock'
 
 interface QuestionStepProps {
@@ -24,7 +24,7 @@ export function QuestionStep({
     terms,
   },
 }: QuestionStepProps): ReactNode {
-  const [today] = useState(() => dayOf(now()))
+  const [today] = useState(() => dayOf(now(), MIDNIGHT))
   switch (step) {
     case 'baseline':
       return (

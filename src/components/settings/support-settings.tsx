@@ -19,6 +19,7 @@ import { openPhoneSettings } from '@/lib/links'
 import { DEFAULT_REMINDER_TIME, setReminder, useReminderStatus } from '@/stores/reminder-store'
 import { closeSheet, openSheet } from '@/stores/sheet-store'
 import { ContactSheet } from './contact-sheet'
+import { DayEndRow } from './day-end'
 
 function ReminderSheet({ saved }: { saved: string | null }): ReactNode {
   const { t } = useTranslation()
@@ -52,6 +53,7 @@ export function SupportSettings(): ReactNode {
   return (
     <List title={t('settings.support')}>
       <ListRow icon={Tag} label={t('myTriggers.title')} onPress={() => router.navigate('/my-triggers')} />
+      <DayEndRow />
       <ListRow
         icon={HeartHandshake}
         label={t('contact.title')}

@@ -1,9 +1,12 @@
 import type { TFunction } from 'i18next'
 import type { ReactNode } from 'react'
+import type { LastPuff } from '@/domain/pacing'
+import type { Tracker } from '@/domain/tracker'
 import { useTranslation } from 'react-i18next'
 import { Copy } from '@/components/ui/copy'
 import { wallTimeOf } from '@/domain/day'
-import { lastPuffAt, minutesSince, usualBy, usualHours } from '@/domain/pacing'
+import { lastPuff, minutesSince, usualBy, usualHours } from '@/domain/pacing'
+import { useFormat } from '@/hooks/use-language'
 import { useNow } from '@/hooks/use-now'
 import { useTrackerPart } from '@/hooks/use-tracker'
 import { offsetAt } from '@/lib/clock'
@@ -14,9 +17,12 @@ const AS_USUAL_SHARE = 0.05
 function sinceText(t: TFunction, minutes: number): string {
   if (minutes === 0)
     return t('today.lastPuffNow')
-  return minutes < 60
-    ? t('today.lastPuffMinutes', { minutes })
-    : t('today.lastPuffHours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 })
+  if (minutes < 60)
+    return t('today.lastPuffMinutes', { minutes })
+  const hours = Math.floor(minutes / 60)
+  return hours < 24
+    ? t('today.lastPuffHours', { hours, minutes: minutes % 60 })
+    : t('today.lastPuffDays', { days: Math.floor(hours / 24), hours: hours % 24 })
 }
 
 function comparisonText(t: TFunction, total: number, usual: number): string {
@@ -26,22 +32,32 @@ function comparisonText(t: TFunction, total: number, usual: number): string {
     : t(total < usual ? 'today.fewerThanUsual' : 'today.moreThanUsual', { puffs })
 }
 
+function useLastPuffText({ today, progress }: Tracker, last: LastPuff | null, now: number): string {
+  const { t } = useTranslation()
+  const format = useFormat()
+  if (!last)
+    return t(progress.lastConfirmedDay === null ? 'today.firstHint' : 'today.noneYet')
+  if (last.known === 'time')
+    return sinceText(t, minutesSince(last.at, now))
+  const daysAgo = today - last.day
+  if (daysAgo <= 1)
+    return t(daysAgo === 0 ? 'today.firstHint' : 'today.noneYet')
+  return last.known === 'day' ? t('today.lastLoggedDaysAgo', { count: daysAgo }) : t('today.lastLoggedOn', { date: format.fullDate(last.day) })
+}
+
 export function PacingLine(): ReactNode {
   const { t } = useTranslation()
   const now = useNow(REFRESH_MS)
-  const { entries, total } = useTrackerPart(tracker => tracker.todayLog)
-  const { lastPuffDay } = useTrackerPart(tracker => tracker.progress)
-  const planDay = useTrackerPart(tracker => tracker.planDay)
-  const profile = useTrackerPart(tracker => tracker.profile)
-  const digestOn = useTrackerPart(tracker => tracker.digestOn)
+  const tracker = useTrackerPart(whole => whole)
+  const { today, todayLog, planDay, profile, digestOn } = tracker
   const hours = usualHours({ planDay, profile, digestOn })
-  // A day total says that there were puffs, but not when.
-  const lastAt = total > 0 || lastPuffDay === null ? lastPuffAt(entries) : digestOn(lastPuffDay).lastPuffAt
-  const { minute } = wallTimeOf({ at: now, offset: offsetAt(now) })
-  const idleText = t(total === 0 && lastPuffDay !== null ? 'today.noneYet' : 'today.firstHint')
+  const last = lastPuff(tracker, now)
+  const lastText = useLastPuffText(tracker, last, now)
+  const time = wallTimeOf({ at: now, offset: offsetAt(now) })
+  const canCompare = hours && last?.known === 'time' && !todayLog.isLeftOut
   const parts = [
-    lastAt === null ? idleText : sinceText(t, minutesSince(lastAt, now)),
-    ...(lastAt !== null && hours ? [comparisonText(t, total, usualBy(minute, hours, profile.dayEnd.hour))] : []),
+    lastText,
+    ...(canCompare ? [comparisonText(t, todayLog.total, usualBy(time, today, hours, profile.dayEnd.hour))] : []),
   ]
   return (
     <Copy testID="pacing-line" type="small" tone="soft" centered maxScale={1.2}>
