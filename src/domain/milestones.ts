@@ -15,7 +15,7 @@ const TARGETS = {
   saved: [10, 50, 100, 500],
 } as const
 
-type Measure = keyof typeof TARGETS
+export type Measure = keyof typeof TARGETS
 export type Measures = Partial<Record<Measure, number>>
 
 export interface Milestone {
@@ -45,11 +45,4 @@ export function newlyEarned(earned: Earned, measures: Measures): Milestone[] {
 export function withAwards(earned: Earned, measures: Measures, day: Day, currency: string): Earned {
   const awards = newlyEarned(earned, measures).map(({ key, measure }) => [key, measure === 'saved' ? { day, currency } : { day }])
   return awards.length === 0 ? earned : { ...earned, ...Object.fromEntries(awards) }
-}
-
-/** The locked milestone that is closest to done, among those that `measures` covers. */
-export function nextMilestone(earned: Earned, measures: Measures): { milestone: Milestone, share: number } | undefined {
-  return MILESTONES.filter(({ key, measure }) => measure in measures && !(key in earned))
-    .map(milestone => ({ milestone, share: (measures[milestone.measure] ?? 0) / milestone.target }))
-    .sort((one, other) => other.share - one.share || one.milestone.target - other.milestone.target)[0]
 }

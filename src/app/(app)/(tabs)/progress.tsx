@@ -7,6 +7,8 @@ import { SavingsCard } from '@/components/progress/savings-card'
 import { TabPage } from '@/components/shell/tab-page'
 import { Copy } from '@/components/ui/copy'
 import { LeadCard } from '@/components/ui/lead-card'
+import { LOW_BUDGET } from '@/domain/day-stat'
+import { todayBudget } from '@/domain/tracker'
 import { useTracker } from '@/hooks/use-tracker'
 
 export default function Progress(): ReactNode {
@@ -16,7 +18,7 @@ export default function Progress(): ReactNode {
     <TabPage title={t('tab.progress')}>
       <LeadCard label={t('progress.days')} figure={tracker.progress.progressDays} testID="progress-days">
         <Copy type="small" tone="soft">
-          {t('progress.daysBody')}
+          {todayBudget(tracker) > LOW_BUDGET ? t('progress.daysBody') : t('progress.daysBodyLow', { budget: LOW_BUDGET })}
         </Copy>
       </LeadCard>
       <WeeklyBars tracker={tracker} />
