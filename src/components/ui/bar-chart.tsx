@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useFormat } from '@/hooks/use-language'
 import { useColors } from '@/hooks/use-theme'
 import { RADIUS, SPACE } from '@/theme/metrics'
 import { Copy } from './copy'
@@ -14,49 +15,61 @@ export interface Bar {
   bottom?: string
 }
 
+interface BarChartProps {
+  bars: Bar[]
+  /** Says in words all that the bars show. */
+  description: string
+  /** Draws a line at the top of the scale, with its value. */
+  scale?: boolean
+  /** The top of the scale. A bar above it is drawn with a break. */
+  ceiling?: number
+}
+
 const HEIGHT = 112
+const LINE = 2
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', justifyContent: 'center' },
   slot: { flex: 1, maxWidth: 64, alignItems: 'center', gap: SPACE.xs },
   plot: { height: HEIGHT, width: '100%', alignItems: 'center', justifyContent: 'flex-end' },
-  bar: { width: '56%', minHeight: 2, borderRadius: RADIUS.bar },
+  bar: { width: '56%', minHeight: LINE, borderRadius: RADIUS.bar },
   noData: { borderWidth: 1, borderStyle: 'dashed' },
-  limit: { position: 'absolute', width: '84%', height: 2, borderRadius: 1 },
+  limit: { position: 'absolute', width: '84%', height: LINE, borderRadius: 1 },
+  break: { position: 'absolute', top: 10, width: '84%', height: 5, transform: [{ rotate: '-12deg' }] },
+  gridline: { position: 'absolute', top: LINE - 1, width: '100%', height: 1 },
 })
 
-/** `description` says in words all that the bars show. */
-export function BarChart({ bars, description }: { bars: Bar[], description: string }): ReactNode {
+function Plot({ bar: { value, limit }, highest, hasGridline }: { bar: Bar, highest: number, hasGridline?: boolean }): ReactNode {
   const colors = useColors()
-  const highest = Math.max(1, ...bars.flatMap(({ value, limit }) => [value ?? 0, limit ?? 0]))
-  const heightOf = (value: number): number => (value / highest) * (HEIGHT - 2)
-  const lookOf = ({ value, limit = Infinity }: Bar): object =>
-    value === null
-      ? [styles.noData, { height: heightOf(Math.min(limit, highest)), borderColor: colors.mark }]
-      : { height: heightOf(value), backgroundColor: value > limit ? colors.mark : colors.ringTo }
-
+  const heightOf = (figure: number): number => Math.min(1, figure / highest) * (HEIGHT - LINE)
+  const look = value === null
+    ? [styles.noData, { height: heightOf(limit ?? highest), borderColor: colors.mark }]
+    : { height: heightOf(value), backgroundColor: value > (limit ?? Infinity) ? colors.mark : colors.ringTo }
   return (
-    <View accessible role="img" aria-label={description} style={styles.chart}>
-      {bars.map(bar => (
-        <View key={bar.key} style={styles.slot}>
-          {bar.top !== undefined && (
-            <Copy type="caption" maxScale={1}>
-              {bar.top}
-            </Copy>
-          )}
-          <View style={styles.plot}>
-            <View style={[styles.bar, lookOf(bar)]} />
-            {bar.limit !== undefined && (
-              <View style={[styles.limit, { bottom: heightOf(bar.limit), backgroundColor: colors.text }]} />
-            )}
+    <View style={styles.plot}>
+      {hasGridline && <View style={[styles.gridline, { backgroundColor: colors.border }]} />}
+      <View testID="bar" style={[styles.bar, look]} />
+      {(value ?? limit ?? 0) > highest && <View testID="bar-break" style={[styles.break, { backgroundColor: colors.card }]} />}
+      {limit !== undefined && limit <= highest && <View style={[styles.limit, { bottom: heightOf(limit), backgroundColor: colors.text }]} />}
+    </View>
+  )
+}
+
+export function BarChart({ bars, description, scale, ceiling }: BarChartProps): ReactNode {
+  const format = useFormat()
+  const highest = ceiling ?? Math.ceil(Math.max(1, ...bars.flatMap(({ value, limit }) => [value ?? 0, limit ?? 0])))
+  return (
+    <View accessible role="img" aria-label={description}>
+      {scale && <Copy testID="chart-scale" type="caption" tone="soft" maxScale={1}>{format.number(highest)}</Copy>}
+      <View style={styles.chart}>
+        {bars.map(bar => (
+          <View key={bar.key} style={styles.slot}>
+            {bar.top !== undefined && <Copy type="caption" maxScale={1}>{bar.top}</Copy>}
+            <Plot bar={bar} highest={highest} hasGridline={scale} />
+            {bar.bottom !== undefined && <Copy type="caption" tone="soft" maxScale={1}>{bar.bottom}</Copy>}
           </View>
-          {bar.bottom !== undefined && (
-            <Copy type="caption" tone="soft" maxScale={1}>
-              {bar.bottom}
-            </Copy>
-          )}
-        </View>
-      ))}
+        ))}
+      </View>
     </View>
   )
 }
