@@ -51,7 +51,7 @@ export function decideBudget(index: number, previousBudget: number, days: readon
   return { ...basis, ...planned, question: { lightDays, emptyDays, planned, ifComplete, answer: null }, isThin: false }
 }
 
-export function withAnswer(decision: Decision, answer: Answer): Decision {
+export function withAnswer(decision: Decision, answer: Answer | null): Decision {
   const { question } = decision
   return question ? { ...decision, ...(answer === 'yes' ? question.ifComplete : question.planned), question: { ...question, answer } } : decision
 }

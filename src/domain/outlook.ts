@@ -1,3 +1,4 @@
+import type { Terms } from './budget'
 import type { Day } from './day'
 import type { ProjectedWeek } from './projection'
 import type { Tracker } from './tracker'
@@ -9,13 +10,15 @@ export interface Outlook {
   weeks: ProjectedWeek[]
   /** Whether next week's figure follows days logged this week, or assumes that the budget is met. */
   followsLog: boolean
+  /** Next week's budget after a yes, if the days so far would raise the question. */
+  ifComplete: number | null
   nextHold: { index: number, day: Day } | null
   /** Null when the goal is already reached. */
   goal: { index: number, day: Day } | null
 }
 
-export function outlookOf(tracker: Tracker): Outlook {
-  const { week, profile: { terms, startDay } } = tracker
+export function outlookOf(tracker: Tracker, terms: Terms = tracker.profile.terms): Outlook {
+  const { week, profile: { startDay } } = tracker
   const next = decisionAfter(week, finishedDays(tracker, week), terms)
   const followsLog = next.usage !== null && next.question === null
   const weeks = projectWeeks({ index: week.index, budget: budgetOf(week) }, terms, followsLog ? next : undefined)
@@ -24,6 +27,7 @@ export function outlookOf(tracker: Tracker): Outlook {
   return {
     weeks,
     followsLog,
+    ifComplete: next.question?.ifComplete.budget ?? null,
     nextHold: dated(weeks.find(({ reason }) => reason === 'hold')),
     goal: budgetOf(week) <= terms.goal ? null : dated(weeks.at(-1)),
   }

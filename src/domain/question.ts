@@ -19,8 +19,8 @@ export function questionedDecision(tracker: Tracker): Decision | null {
   return latest?.question ? latest : null
 }
 
-/** Yes marks the empty days No puffs. A no after a yes clears those marks again. */
-export function changesForAnswer(tracker: Tracker, answer: Answer): Changes | null {
+/** Yes marks the empty days No puffs. Taking a yes back clears those marks again. */
+export function changesForAnswer(tracker: Tracker, answer: Answer | null): Changes | null {
   const decision = questionedDecision(tracker)
   if (!decision?.question)
     return null

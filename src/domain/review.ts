@@ -1,83 +1,47 @@
+import type Big from 'big.js'
+import type { Usage } from './budget'
 import type { Day } from './day'
-import type { DayStat } from './day-stat'
+import type { DatedDigest } from './day-digest'
 import type { Decision } from './decision'
 import type { Tracker } from './tracker'
 import type { Week } from './week'
-import { averageOf, usageOf } from './budget'
-import { statOf } from './day-stat'
+import { usageOf } from './budget'
+import { isCounted } from './day-stat'
 import { withAnswer } from './decision'
+import { priceOfPuffs } from './money'
+import { costIn } from './profile'
+import { progressIn } from './progress'
 import { finishedDays } from './tracker'
-import { budgetOf, budgetOn, decisionAfter } from './week'
+import { budgetOf, budgetOn, daysThatDecide, decisionAfter } from './week'
 
-const FAR_BELOW_SHARE = 0.5
-const PART_DAY_SHARE = 0.75
-const LOW_WEEK_SHARE = 0.6
-/** Under this, halving from one day to the next is ordinary. */
-const SMALL_COUNT = 10
+export type DayVerdict = 'noData' | 'leftOut' | 'opened' | 'openedAsZero' | 'light' | 'noPuffs' | 'within' | 'over'
 
-type Doubt = 'openedOnly' | 'partDay' | 'farBelow'
-
-export interface ReviewedDay extends DayStat {
-  day: Day
+export interface ReviewedDay extends DatedDigest {
   budget: number
-  /** Why the day looks incomplete, if it does. */
-  doubt: Doubt | null
+  verdict: DayVerdict
+  /** It came before a chosen level, and so stays out of the average. */
+  isBeforeChoice: boolean
 }
 
-/** Which days the user has left out (true) or put back (false), before anything is saved. */
-export type LeftOut = Partial<Record<Day, boolean>>
-
-function median(values: number[]): number | undefined {
-  return values.sort((one, other) => one - other)[Math.floor(values.length / 2)]
+/** A closed week as it stands now, and the week that it set. */
+export interface Review {
+  week: Week
+  following: Week
+  decision: Decision
+  days: ReviewedDay[]
+  usage: Usage | null
+  usageBefore: Usage | null
+  progressDays: number
+  /** The days were changed after the decision was made from them. */
+  isCorrected: boolean
 }
 
-function doubtAbout(stat: DayStat, usual: number, isPartDay: boolean): Doubt | null {
-  if (stat.state === 'opened')
-    return 'openedOnly'
-  if (stat.state !== 'logged')
-    return null
-  if (isPartDay && stat.total < usual * PART_DAY_SHARE)
-    return 'partDay'
-  return usual >= SMALL_COUNT && stat.total < usual * FAR_BELOW_SHARE ? 'farBelow' : null
-}
-
-export function reviewDays(tracker: Tracker, week: Week): ReviewedDay[] {
-  const stats = finishedDays(tracker, week)
-  return stats.map((stat) => {
-    const { day } = stat
-    const budget = budgetOn(week, day)
-    const others = stats.filter(other => other !== stat && other.state === 'logged').map(other => other.total)
-    const isPartDay = day === tracker.profile.startDay && !stat.isStated
-    return { ...stat, budget, doubt: doubtAbout(stat, median(others) ?? budget, isPartDay) }
-  })
-}
-
-/** Logging half of every day makes no single day stand out. */
-export function looksUnderLogged(week: Week, days: readonly DayStat[]): boolean {
-  const usage = usageOf(days)
-  const hasEntries = days.some(day => day.state === 'logged')
-  return usage !== null && hasEntries && budgetOf(week) >= SMALL_COUNT && averageOf(usage) <= budgetOf(week) * LOW_WEEK_SHARE
-}
-
-export function hasDoubtsAboutLastWeek(tracker: Tracker): boolean {
-  if (!tracker.week.decision?.usage)
-    return false
-  const week = tracker.weekAt(tracker.week.index - 1)
-  const days = reviewDays(tracker, week)
-  return days.some(({ doubt }) => doubt) || looksUnderLogged(week, days)
-}
-
-/** What the rule gives this week from last week as it stands now, with `leftOut` applied. Null in week 1. */
-export function recalculate(tracker: Tracker, leftOut: LeftOut = {}): Decision | null {
+/** What the rule gives this week from last week as it stands now. Null in week 1. */
+export function recalculate(tracker: Tracker): Decision | null {
   if (tracker.week.index === 1)
     return null
   const previous = tracker.weekAt(tracker.week.index - 1)
-  const days = finishedDays(tracker, previous).map((stat) => {
-    const { day } = stat
-    const choice = leftOut[day]
-    return choice === undefined ? stat : { ...statOf({ ...tracker.logOn(day), isLeftOut: choice }), day }
-  })
-  const decision = decisionAfter(previous, days, tracker.week.terms)
+  const decision = decisionAfter(previous, finishedDays(tracker, previous), tracker.week.terms)
   // An answer holds for as long as no other day has become light.
   const asked = tracker.week.decision?.question
   return asked?.answer && decision.question?.lightDays.every(day => asked.lightDays.includes(day)) ? withAnswer(decision, asked.answer) : decision
@@ -89,12 +53,58 @@ export function correctedBudget(tracker: Tracker): number | null {
   return budget !== tracker.week.decision?.budget && budget !== budgetOf(tracker.week) ? budget : null
 }
 
-export function isLeftOut({ day, state }: ReviewedDay, leftOut: LeftOut): boolean {
-  return leftOut[day] ?? state === 'notFullyLogged'
+/** This week's decision, in last week's latest figures for as long as they give the same budget. */
+export function currentDecision(tracker: Tracker): Decision | null {
+  const latest = recalculate(tracker)
+  return latest?.budget === tracker.week.decision?.budget ? latest : tracker.week.decision
 }
 
-/** Keeps only choices that differ from what is saved, so that a day put back keeps its No puffs mark. */
-export function withLeftOut(days: readonly ReviewedDay[], choices: LeftOut): LeftOut {
-  const changed = days.filter(day => day.state !== 'unknown' && isLeftOut(day, choices) !== isLeftOut(day, {}))
-  return Object.fromEntries(changed.map(({ day }) => [day, choices[day]]))
+/** On a week's first day, yesterday's total is the last thing that its budget waits for. */
+export function followsYesterday({ today, week }: Tracker): boolean {
+  return today === week.startDay && week.index > 1 && week.chosenOn === null
+}
+
+function decidingUsage(tracker: Tracker, week: Week): Usage | null {
+  return usageOf(daysThatDecide(week, finishedDays(tracker, week)))
+}
+
+function verdictOn(stat: DatedDigest, budget: number, isAveraged: boolean, { question }: Decision): DayVerdict {
+  if (!isCounted(stat))
+    return stat.state === 'unknown' ? 'noData' : 'leftOut'
+  if (stat.state === 'opened')
+    return isAveraged ? 'openedAsZero' : 'opened'
+  if (stat.state === 'noPuffs')
+    return 'noPuffs'
+  if (stat.total > budget)
+    return 'over'
+  return question?.answer !== 'yes' && question?.lightDays.includes(stat.day) && stat.total * 2 < budget ? 'light' : 'within'
+}
+
+export function reviewOf(tracker: Tracker, index: number): Review {
+  const [week, following] = [tracker.weekAt(index), tracker.weekAt(index + 1)]
+  const decision = (following.index === tracker.week.index ? currentDecision(tracker) : following.decision)!
+  const usage = decidingUsage(tracker, week)
+  const stats = finishedDays(tracker, week)
+  const deciding = daysThatDecide(week, stats)
+  const days = stats.map((stat) => {
+    const [budget, decides] = [budgetOn(week, stat.day), deciding.includes(stat)]
+    return { ...stat, budget, verdict: verdictOn(stat, budget, decides && usage !== null, decision), isBeforeChoice: !decides && isCounted(stat) }
+  })
+  return {
+    week,
+    following,
+    decision,
+    days,
+    usage,
+    usageBefore: index > 1 ? decidingUsage(tracker, tracker.weekAt(index - 1)) : null,
+    progressDays: progressIn(week, stats, null).progressDays,
+    isCorrected: usage?.puffs !== decision.usage?.puffs || usage?.days !== decision.usage?.days,
+  }
+}
+
+/** What `days` of a closed week have earned, and would give up while they are left out. */
+export function earningsOf(tracker: Tracker, week: Week, days: readonly Day[]): { progressDays: number, saved: Big | null } {
+  const cost = tracker.profile.cost && costIn(week.index, tracker.profile)
+  const { progressDays, avoided } = progressIn(week, finishedDays(tracker, week).filter(({ day }) => days.includes(day)), null)
+  return { progressDays, saved: cost && avoided > 0 ? priceOfPuffs(avoided, cost) : null }
 }

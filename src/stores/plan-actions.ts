@@ -1,16 +1,13 @@
 import type { Terms } from '@/domain/budget'
-import type { Day } from '@/domain/day'
-import type { DatedLog } from '@/domain/day-log'
 import type { Answer } from '@/domain/decision'
 import type { CostDetails, Profile } from '@/domain/profile'
 import type { Answered, PromptKind } from '@/domain/prompts'
-import type { LeftOut } from '@/domain/review'
 import type { Tracker } from '@/domain/tracker'
 import { withEndHour } from '@/domain/day'
 import { withCost, withTerms } from '@/domain/profile'
-import { LEVEL_PROMPTS, promptOf } from '@/domain/prompts'
+import { LEVEL_PROMPTS, promptOf, settledWith } from '@/domain/prompts'
 import { changesForAnswer } from '@/domain/question'
-import { recalculate } from '@/domain/review'
+import { followsYesterday, recalculate } from '@/domain/review'
 import { withChosenLevel, withDecision } from '@/domain/week'
 import { now } from '@/lib/clock'
 import { KEYS } from '@/lib/storage/keys'
@@ -22,7 +19,7 @@ function withPromptsAnswered(tracker: Tracker, kinds: readonly PromptKind[]): An
 }
 
 export function dismissPrompt(kind: PromptKind): void {
-  saveRecord('answered', withPromptsAnswered(trackerAt(now()), [kind]))
+  saveRecord('answered', withPromptsAnswered(trackerAt(now()), settledWith(kind)))
 }
 
 function changePlan(change: (tracker: Tracker) => Profile): void {
@@ -63,23 +60,24 @@ export function chooseLevel(level: number): void {
   record(tracker, changes, ({ write }) => write(KEYS.answered, answered))
 }
 
-/** Answers, or answers again, whether last week's light days were complete. */
-export function answerQuestion(answer: Answer): void {
+/** Answers, or answers again, whether last week's light days were complete. Null opens the question again. */
+export function answerQuestion(answer: Answer | null): void {
   const tracker = trackerAt(now())
   const changes = changesForAnswer(tracker, answer)
   if (changes)
     record(tracker, changes)
 }
 
-/** Saves which of last week's days are left out, and takes the budget that follows from today on. */
-export function takeRecalculation(leftOut: LeftOut = {}): void {
+/** Takes the budget that last week now gives, from today on. */
+export function takeRecalculation(): void {
   const tracker = trackerAt(now())
-  const decision = recalculate(tracker, leftOut)
-  if (!decision)
-    return
-  const logs = Object.entries(leftOut).map(([key, isLeftOut = false]): DatedLog => {
-    const day = Number(key) as Day
-    return [day, { ...tracker.logOn(day), isLeftOut }]
-  })
-  record(tracker, { logs, week: withDecision(tracker.week, decision, tracker.planDay) })
+  const decision = recalculate(tracker)
+  if (decision)
+    record(tracker, { week: withDecision(tracker.week, decision, tracker.planDay) })
+}
+
+/** For an answer about yesterday, given to a card that said that the new week's budget would follow it. */
+export function followYesterday(): void {
+  if (followsYesterday(trackerAt(now())))
+    takeRecalculation()
 }

@@ -2,7 +2,6 @@ import { readdirSync } from 'node:fs'
 import { router } from 'expo-router'
 import { disk } from '@/lib/storage/disk'
 import { logSeveral } from '@/stores/log-actions'
-import { dismissPrompt } from '@/stores/plan-actions'
 import { saveRecord } from '@/stores/tracker-store'
 import { act, openSetUpApp, screen, stayInBackground, wait } from '../support/render-app'
 
@@ -19,7 +18,6 @@ it('draws every screen, over weeks that are not stored, without a write', async 
     saveRecord('entitlement', { premium: true, expiresAt: 9e12 })
   })
   await stayInBackground(5 * WEEK_MS)
-  await act(async () => dismissPrompt('review'))
   const before = stored()
   expect(ROUTES.length).toBeGreaterThan(9)
   for (const route of ROUTES) {

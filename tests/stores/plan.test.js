@@ -1,8 +1,5 @@
-import { levelChoices } from '@/domain/level'
 import { outlookOf } from '@/domain/outlook'
-import { promptOf } from '@/domain/prompts'
-import { looksUnderLogged, recalculate, reviewDays } from '@/domain/review'
-import { finishedDays } from '@/domain/tracker'
+import { earningsOf, reviewOf } from '@/domain/review'
 import {
   app,
   budgets,
@@ -75,112 +72,134 @@ describe('closing weeks', () => {
   })
 })
 
-describe('the review', () => {
-  it('points out the days that look incomplete', () => {
-    live(0, [120, 180, 0, 40, null, 190, 170, 0])
-    const doubts = reviewDays(tracker(), tracker().weekAt(1)).map(({ doubt }) => doubt)
-    expect(doubts).toEqual(['partDay', null, 'openedOnly', 'farBelow', null, null, null])
+const budgetMilestones = () => earned().filter(key => /^(?:bestCutPct|goalsReached)/.test(key))
+
+describe('gaps in the log', () => {
+  it('one trial tap gives the planned step and a question, and honest weeks carry on from it', () => {
+    tap()
+    openOn(7)
+    expect([plan().budget, budgetMilestones()]).toEqual([180, []])
+    expect(prompt()).toMatchObject({ kind: 'question', figure: 1, days: [START] })
+    live(7, [...repeat(180), 0])
+    expect([plan().budget, prompt(['question'])]).toEqual([162, null])
   })
 
-  it('notices a whole week logged by half', () => {
-    live(0, [...repeat(100), ...repeat(88), 0])
-    expect([1, 2].map(index => looksUnderLogged(tracker().weekAt(index), finishedDays(tracker(), tracker().weekAt(index))))).toEqual([true, false])
-  })
-
-  it('previews leaving a day out, and applies it from today when taken', () => {
-    live(0, [...repeat(180, 6), 0, 150, 150])
-    const leftOut = { [START + 6]: true }
-    expect([recalculate(tracker(), leftOut).budget, plan().budget]).toEqual([162, 180])
-    app.takeRecalculation(leftOut)
+  it('a glance on the seventh day waits for a yes, which can be taken back all week', () => {
+    live(0, [...repeat(180, 6), 0, 0])
+    expect([plan().budget, prompt().kind]).toEqual([180, 'question'])
+    app.answerQuestion('yes')
+    expect([plan().budget, markOn(6), prompt()]).toEqual([139, 'noPuffs', null])
+    live(7, [130, 130, 0])
     restart()
+    app.answerQuestion('no')
+    expect([tracker().week.budgets, markOn(6)]).toEqual([[139, 139, ...repeat(180, 5)], null])
+  })
+
+  it('undoing a yes opens the question again', () => {
+    live(0, [...repeat(180, 6), 0, 0])
+    app.answerQuestion('yes')
+    app.answerQuestion(null)
+    expect([tracker().week.budgets, markOn(6), prompt().kind]).toEqual([repeat(180), null, 'question'])
+  })
+
+  it('logging only mornings takes the planned steps', () => {
+    setUp({ baseline: 120, goal: 20 })
+    live(0, [...repeat(108), ...repeat(38), ...repeat(20), 0])
+    expect(budgets()).toEqual([120, 97, 87, 87])
+    expect(earned()).not.toContain('goalsReached-1')
+  })
+
+  it('thirty days of glances earn and save nothing', () => {
+    live(0, repeat(0, 31))
+    expect([progress(), earned()]).toEqual([{ days: 0, saved: 0 }, []])
+  })
+
+  it('after a slip from 0, a chosen level is judged only from that day on', () => {
+    app.markDays([START], 'noPuffs')
+    live(1, repeat(0))
+    app.answerQuestion('yes')
+    live(8, [0, 0, 0, 0, 60])
+    expect([plan().budget, prompt().kind]).toEqual([0, 'slip'])
+    app.chooseLevel(60)
+    live(13, [60, 0])
+    expect(plan().budget).toBe(54)
+  })
+
+  it('a budget that drifted to the goal has not reached it', () => {
+    setUp({ goal: 100 })
+    live(70, [...repeat(220), 0])
+    expect([plan().budget, budgetMilestones(), prompt(['goal'])]).toEqual([100, [], null])
+  })
+
+  it('a No puffs mark that a tap clears earns nothing', () => {
+    app.markDay(START, 'noPuffs')
+    tap()
+    openOn(1)
+    expect(earned()).not.toContain('noPuffDays-1')
+  })
+
+  it('the forecast keeps to the planned step while the days so far look light', () => {
+    live(0, [180, 20, 0])
+    expect(outlookOf(tracker())).toMatchObject({ followsLog: false, ifComplete: 90, weeks: { 0: { budget: 180 } } })
+  })
+})
+
+describe('the review', () => {
+  const review = (index = 1) => reviewOf(tracker(), index)
+  const verdicts = () => review().days.map(({ verdict }) => verdict)
+
+  it('tells the kinds of day apart', () => {
+    live(0, [40, 180, 0, 260, null, 190, null, 0])
+    app.markDay(START + 5, 'notFullyLogged')
+    app.markDay(START + 6, 'noPuffs')
+    expect(verdicts()).toEqual(['light', 'within', 'openedAsZero', 'over', 'noData', 'leftOut', 'noPuffs'])
+  })
+
+  it('does not say that a glance counts as 0 in a week that has no average', () => {
+    live(0, [null, 0, null, null, null, null, null, 0])
+    expect([review().usage, verdicts()[1]]).toEqual([null, 'opened'])
+  })
+
+  it('sets the days before a chosen level apart, and compares with the week before', () => {
+    live(0, [...repeat(180), 300, 300, 0])
+    app.chooseLevel(250)
+    live(9, [...repeat(240, 5), 0])
+    expect(review(2)).toMatchObject({ usage: { puffs: 1200, days: 5 }, usageBefore: { puffs: 1260, days: 7 }, progressDays: 5, isCorrected: false })
+    expect(review(2).days.map(day => day.isBeforeChoice)).toEqual([true, true, ...repeat(false, 5)])
+  })
+
+  it('says what leaving a day out costs, and putting it back restores its No puffs mark', () => {
+    live(0, [...repeat(180, 6), null, 0])
+    app.markDay(START + 6, 'noPuffs')
+    const before = progress()
+    const { progressDays, saved } = earningsOf(tracker(), review().week, [START + 6])
+    app.markDay(START + 6, 'notFullyLogged')
+    expect([progressDays, Number(saved)]).toEqual([1, 50])
+    expect(progress()).toEqual({ days: before.days - 1, saved: before.saved - 50 })
+    app.markDay(START + 6, null)
+    expect([progress(), markOn(6)]).toEqual([before, 'noPuffs'])
+  })
+
+  it('keeps a correction, and changes the budget from today only when it is taken', () => {
+    live(0, [...repeat(180, 6), 0, 150, 150])
+    app.markDay(START + 6, 'notFullyLogged')
+    restart()
+    expect([prompt(), plan().budget, review().isCorrected]).toMatchObject([{ kind: 'recalculation', figure: 162 }, 180, true])
+    app.takeRecalculation()
     expect(tracker().week.budgets).toEqual([180, ...repeat(162, 6)])
-    expect(markOn(6)).toBe('notFullyLogged')
-    expect(prompt(['recalculation'])).toBeNull()
+    expect([prompt(['recalculation']), review().isCorrected]).toEqual([null, false])
+  })
+
+  it('explains a budget in the corrected figures when they give the same one', () => {
+    live(0, [...repeat(200, 6), 0, 0])
+    app.setDayTotal(START + 6, 200)
+    expect(review()).toMatchObject({ decision: { budget: 180, question: null, usage: { puffs: 1400 } }, isCorrected: false })
   })
 
   it('tapers from the previous budget when the whole week is left out', () => {
     live(0, [...repeat(100), 0])
-    app.takeRecalculation(Object.fromEntries(repeat(0).map((_, day) => [START + day, true])))
-    expect(plan().budget).toBe(180)
-  })
-
-  it('offers a recalculation after last week is corrected, and waits to be asked', () => {
-    live(0, [...repeat(180, 6), 0, 0])
-    app.setDayTotal(START + 6, 180)
-    expect([prompt(['recalculation']).figure, plan().budget]).toEqual([162, 180])
+    app.markDays(repeat(0).map((_, day) => START + day), 'notFullyLogged')
     app.takeRecalculation()
-    expect(plan().budget).toBe(162)
-  })
-})
-
-describe('continue from here', () => {
-  it('keeps finished days and milestones, and the taper goes on from the level', () => {
-    live(0, [...repeat(180), 250, 250, 0])
-    const before = [progress(), earned()]
-    app.chooseLevel(300)
-    expect(tracker().week.budgets).toEqual([162, 162, ...repeat(300, 5)])
-    expect([progress(), earned()]).toEqual(before)
-    live(9, repeat(250, 6))
-    expect([plan().budget, progress().days]).toEqual([225, 12])
-  })
-
-  it('is offered after two weeks away, with the last budget used', () => {
-    live(0, [...repeat(180), 150])
-    openOn(21)
-    expect(promptOf('away', tracker())).toBeNull()
-    openOn(22)
-    expect(prompt()).toMatchObject({ kind: 'away', figure: 162 })
-    expect(levelChoices(tracker())).toContainEqual({ source: 'beforeBreak', level: 162 })
-    app.chooseLevel(162)
-    live(22, [150, 150])
-    expect(prompt(['away'])).toBeNull()
-  })
-
-  it.each([
-    [300, undefined],
-    [301, 301],
-  ])('after a week at %d on a budget of 200 offers %s', (total, figure) => {
-    live(0, [...repeat(total), 0])
-    expect(prompt(['heavyWeek'])?.figure).toBe(figure)
-  })
-
-  it('is offered after a baseline change', () => {
-    app.changeTerms({ baseline: 400 })
-    expect(prompt()).toMatchObject({ kind: 'newBaseline', figure: 400 })
-  })
-})
-
-describe('prompts', () => {
-  it('offer the puffs so far on the set-up day, until a total is given', () => {
-    tap()
-    expect(prompt().kind).toBe('setUpDay')
-    app.setDayTotal(START, 60)
-    expect(prompt()).toBeNull()
-  })
-
-  it('ask once about each day with no entry', () => {
-    live(0, [100, 0])
-    expect(prompt()).toBeNull()
-    openOn(2)
-    expect(prompt().kind).toBe('yesterday')
-    app.dismissPrompt('yesterday')
-    restart()
-    expect(prompt()).toBeNull()
-    openOn(3)
-    expect(prompt().kind).toBe('yesterday')
-    app.markDay(START + 2, 'noPuffs')
-    expect(prompt()).toBeNull()
-  })
-
-  it.each([
-    [149, 149],
-    [150, undefined],
-    [250, undefined],
-    [251, 251],
-    [1800, 1500],
-  ])('after a first week at %d offer a baseline of %s', (total, figure) => {
-    live(0, [...repeat(total), 0])
-    expect(prompt().kind).toBe('review')
-    expect(prompt(['baseline'])?.figure).toBe(figure)
+    expect(plan().budget).toBe(180)
   })
 })

@@ -1,5 +1,4 @@
-import { reviewDays } from '@/domain/review'
-import { app, budgets, earned, live, openOn, plan, progress, prompt, restart, seeded, setUp, START, tracker } from '../support/phone'
+import { app, budgets, earned, live, openOn, plan, progress, prompt, repeat, restart, seeded, setUp, START } from '../support/phone'
 
 const DAYS = 546
 const offer = kind => prompt([kind])
@@ -41,17 +40,16 @@ it('a steady user reaches 0 within the projected 53 weeks, with every day a prog
   expect(earned()).toHaveLength(27)
 })
 
-it('a forgetful user who leaves out the days that the review doubts tapers no faster than the pace', () => {
+it('a forgetful user who leaves out the light days tapers no faster than the pace', () => {
   let logged = 0
   simulate({ baseline: 600, goal: 50 }, (day, random, allowLeftOutDays) => {
     const habit = random(10)
     if (habit < 2)
       return
     openOn(day)
-    if (offer('review')) {
-      const doubted = reviewDays(tracker(), tracker().weekAt(plan().week - 1)).filter(({ doubt }) => doubt)
-      app.takeRecalculation(Object.fromEntries(doubted.map(({ day: date }) => [date, true])))
-      app.dismissPrompt('review')
+    if (offer('question')) {
+      app.markDays(offer('question').days, 'notFullyLogged')
+      app.takeRecalculation()
       allowLeftOutDays()
     }
     if (habit < 3)
@@ -97,10 +95,55 @@ it('a user who reaches 0 and slips is offered a level, and reaches 0 again', () 
       return vape(day, 80)
     if (day === 301) {
       openOn(day)
-      expect([plan().budget, offer('heavyWeek').figure]).toEqual([0, 80])
+      expect([plan().budget, prompt(['slip'])?.kind]).toEqual([0, 'slip'])
       app.chooseLevel(80)
     }
     keepToBudget(day, random)
   })
   expect([plan().budget, progress().days]).toEqual([0, DAYS - 8])
+})
+
+describe('twelve weeks with days that vary by a third, and every prompt ignored', () => {
+  const SEEDS = 15
+  // Each gives the part of a day's puffs that is logged: 0 is a glance, and null leaves the app closed.
+  const HABITS = {
+    'logs everything': () => 1,
+    'only glances on 30% of days': (day, random) => (random(10) < 3 ? 0 : 1),
+    'logs only mornings': () => 1 / 3,
+    'starts at 21:00': day => (day === 0 ? 1 / 8 : 1),
+    'taps once and returns a week later': day => (day === 0 ? 1 / 200 : day < 7 ? null : 1),
+  }
+
+  function budgetAfter(habit, seed) {
+    const [vaping, logging] = [seeded(seed * 7919), seeded(seed * 104_729)]
+    setUp({ cost: null })
+    for (let day = 0; day < 84; day++) {
+      const [effort, share] = [(200 + vaping(201)) / 300, HABITS[habit](day, logging)]
+      if (share !== null) {
+        openOn(day)
+        live(day, [Math.round(plan().budget * effort * share)])
+      }
+    }
+    return plan().budget
+  }
+
+  const medianOf = habit => repeat(0, SEEDS).map((_, seed) => budgetAfter(habit, seed + 1)).sort((one, other) => one - other)[(SEEDS - 1) / 2]
+  let fullLogger
+
+  it.each(Object.keys(HABITS).slice(1))('someone who %s ends within 15 percent of a full logger', (habit) => {
+    fullLogger ??= medianOf('logs everything')
+    expect(Math.abs(medianOf(habit) / fullLogger - 1)).toBeLessThanOrEqual(0.15)
+  })
+})
+
+it.each([
+  ['marks each day', day => vape(day, 0)],
+  ['marks one day, and says yes to the question', day => (day === 0 ? vape(day, 0) : openOn(day))],
+])('someone who really stops, and %s, is at 0 in week 2', (_, liveDay) => {
+  setUp()
+  for (let day = 0; day <= 7; day++) liveDay(day)
+  if (offer('question'))
+    app.answerQuestion('yes')
+  expect([budgets(), prompt().kind]).toEqual([[200, 0], 'goal'])
+  expect(earned()).toContain('goalsReached-1')
 })

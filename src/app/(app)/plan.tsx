@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { OutlookCard } from '@/components/plan/outlook-card'
+import { QuestionCard } from '@/components/plan/question-card'
 import { ThisWeek } from '@/components/plan/this-week'
 import { ComingWeeks, PastWeeks } from '@/components/plan/week-lists'
 import { WeeklyBars } from '@/components/plan/weekly-bars'
@@ -14,7 +15,8 @@ export default function Plan(): ReactNode {
   const outlook = outlookOf(tracker)
   return (
     <Page header={<BackHeader title={t('plan.title')} />}>
-      <ThisWeek week={tracker.week} />
+      <ThisWeek tracker={tracker} />
+      <QuestionCard tracker={tracker} />
       <OutlookCard tracker={tracker} outlook={outlook} />
       {outlook.goal && <ComingWeeks weeks={outlook.weeks} startDay={tracker.profile.startDay} />}
       {tracker.week.index > 1 && (

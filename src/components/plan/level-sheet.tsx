@@ -8,6 +8,7 @@ import { TextField } from '@/components/ui/text-field'
 import { levelChoices, levelRange } from '@/domain/level'
 import { parseWhole } from '@/domain/typed-input'
 import { budgetOf } from '@/domain/week'
+import { useFormat } from '@/hooks/use-language'
 import { useTrackerPart } from '@/hooks/use-tracker'
 import { useTypedForm } from '@/hooks/use-typed-form'
 import { chooseLevel } from '@/stores/plan-actions'
@@ -15,8 +16,10 @@ import { chooseLevel } from '@/stores/plan-actions'
 export function LevelSheet(): ReactNode {
   const { t } = useTranslation()
   const tracker = useTrackerPart(whole => whole)
-  const range = levelRange(tracker)
-  const form = useTypedForm({ level: String(Math.min(range.max, budgetOf(tracker.week))) })
+  const format = useFormat()
+  const choices = levelChoices(tracker)
+  const range = levelRange(tracker, choices)
+  const form = useTypedForm({ level: String(budgetOf(tracker.week)) })
   const level = parseWhole(form.texts.level, range)
 
   return (
@@ -33,10 +36,10 @@ export function LevelSheet(): ReactNode {
         {...form.field('level')}
       />
       <Row wrap>
-        {levelChoices(tracker).map(choice => (
+        {choices.map(choice => (
           <Chip
             key={choice.source}
-            label={t(`level.${choice.source}`, { level: choice.level })}
+            label={t(`level.${choice.source}`, { level: choice.level, index: choice.index, date: format.shortDate(choice.day ?? tracker.today) })}
             selected={choice.level === level.value}
             onPress={() => form.field('level').onChangeText(String(choice.level))}
           />

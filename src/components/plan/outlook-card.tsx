@@ -8,6 +8,7 @@ import { Copy } from '@/components/ui/copy'
 import { Tile, Tiles } from '@/components/ui/figures'
 import { budgetOf } from '@/domain/week'
 import { useFormat } from '@/hooks/use-language'
+import { JourneyFigures } from './journey-figures'
 import { TaperChart } from './taper-chart'
 
 export function OutlookCard({
@@ -22,14 +23,14 @@ export function OutlookCard({
 }): ReactNode {
   const { t } = useTranslation()
   const format = useFormat()
-  const { weeks, goal, nextHold, followsLog } = outlook
+  const { weeks, goal, nextHold, followsLog, ifComplete } = outlook
   return (
     <Card title={t('plan.ahead')}>
       {goal && <TaperChart budgets={[budgetOf(week), ...weeks.map(({ budget }) => budget)]} height={96} />}
       <Copy type="small" tone="soft">
         {goal
-          ? t('plan.taper', { from: budgetOf(week), goal: terms.goal, index: goal.index })
-          : t('plan.atGoal', { goal: terms.goal })}
+          ? t(followsLog ? 'plan.taperFromLog' : 'plan.taper', { from: budgetOf(week), goal: terms.goal, index: goal.index })
+          : t(budgetOf(week) === terms.goal ? 'plan.atGoal' : 'plan.goalNextWeek', { goal: terms.goal })}
       </Copy>
       {goal && (
         <Tiles>
@@ -42,6 +43,12 @@ export function OutlookCard({
           <Tile figure={format.fullDate(goal.day)} label={t('plan.goalDate', { index: goal.index })} />
         </Tiles>
       )}
+      {goal && ifComplete !== null && (
+        <Copy testID="next-if-complete" type="small" tone="soft">
+          {t('plan.nextIfComplete', { budget: ifComplete })}
+        </Copy>
+      )}
+      {!goal && <JourneyFigures />}
       {!shallow(terms, week.terms) && (
         <Copy type="small" tone="accent">
           {t('plan.pending')}

@@ -14,6 +14,7 @@ import { FormSheet } from '@/components/ui/form-sheet'
 import { List, ListRow } from '@/components/ui/list'
 import { TextField } from '@/components/ui/text-field'
 import { FREE_HOLD_INTERVAL, HOLD_INTERVALS, PACE_PCT } from '@/domain/limits'
+import { outlookOf } from '@/domain/outlook'
 import { parseBaseline, parseGoal, parseWhole } from '@/domain/typed-input'
 import { budgetOf } from '@/domain/week'
 import { useIsPremium } from '@/hooks/use-premium'
@@ -72,8 +73,8 @@ export function GoalSheet({ terms }: { terms: Terms }): ReactNode {
 export function PaceSheet({ terms }: { terms: Terms }): ReactNode {
   const { t } = useTranslation()
   const isPremium = useIsPremium()
-  const week = useTrackerPart(tracker => tracker.week)
-  const startDay = useTrackerPart(tracker => tracker.profile.startDay)
+  const tracker = useTrackerPart(whole => whole)
+  const { week, profile: { startDay } } = tracker
   const form = useTypedForm({ pace: String(terms.pacePct) })
   const pace = parseWhole(form.texts.pace.replace(/%\s*$/, ''), PACE_PCT)
   return (
@@ -82,6 +83,7 @@ export function PaceSheet({ terms }: { terms: Terms }): ReactNode {
         from={{ index: week.index, budget: budgetOf(week) }}
         startDay={startDay}
         terms={terms}
+        project={paced => outlookOf(tracker, paced).weeks}
         value={pace.value}
         onChange={pct => form.field('pace').onChangeText(String(pct))}
       />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import type { Terms } from '@/domain/budget'
 import type { Day } from '@/domain/day'
+import type { ProjectedWeek } from '@/domain/projection'
 import Circle from 'lucide-react-native/icons/circle'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { useTranslation } from 'react-i18next'
@@ -21,15 +22,18 @@ interface PaceChoiceProps {
   from: { index: number, budget: number }
   startDay: Day
   terms: Omit<Terms, 'pacePct'>
+  /** Without it, every budget from `from` on is met exactly. */
+  project?: (terms: Terms) => ProjectedWeek[]
   value: number | undefined
   onChange: (pacePct: number) => void
 }
 
-export function PaceChoice({ from, startDay, terms, value, onChange }: PaceChoiceProps): ReactNode {
+export function PaceChoice({ from, startDay, terms, project, value, onChange }: PaceChoiceProps): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
   const format = useFormat()
-  const tapers = FREE_PACES.map(pacePct => ({ pacePct, weeks: projectWeeks(from, { ...terms, pacePct }) }))
+  const tapers = FREE_PACES.map(pacePct => ({ pacePct, weeks: project?.({ ...terms, pacePct }) ?? projectWeeks(from, { ...terms, pacePct }) }))
+  const hasWayToGo = from.budget > terms.goal
   const longest = Math.max(...tapers.map(({ weeks }) => weeks.length + 1))
 
   return (
@@ -43,13 +47,15 @@ export function PaceChoice({ from, startDay, terms, value, onChange }: PaceChoic
               <Row>
                 <Column fill>
                   <Copy type="label">{`${t(`pace.${pacePct}`)} · ${t('pace.weekly', { pct: pacePct })}`}</Copy>
-                  <Copy type="small" tone="soft">
-                    {t('pace.arrival', { index, date: format.fullDate(weekStartOf(index, startDay)) })}
-                  </Copy>
+                  {hasWayToGo && (
+                    <Copy type="small" tone="soft">
+                      {t('pace.arrival', { index, date: format.fullDate(weekStartOf(index, startDay)) })}
+                    </Copy>
+                  )}
                 </Column>
                 <Icon shape={isChosen ? CircleCheck : Circle} tone={isChosen ? 'accent' : 'soft'} />
               </Row>
-              <TaperChart budgets={[from.budget, ...weeks.map(({ budget }) => budget)]} weeks={longest} height={44} />
+              {hasWayToGo && <TaperChart budgets={[from.budget, ...weeks.map(({ budget }) => budget)]} weeks={longest} height={44} />}
             </Card>
           </Touch>
         )

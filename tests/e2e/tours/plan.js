@@ -4,11 +4,18 @@ export async function progress({ app, visit }) {
   await visit('milestones')
 }
 
-export async function plan({ app, texts, look, peek, visit }) {
+export async function plan({ app, peek, visit }) {
   await app.launchSample()
   await visit('plan')
-  await peek('level', app.button(texts.level.title))
+  await peek('level', app.id('change-budget'))
   await visit('review')
-  await app.id('review-day').nth(2).click()
-  await look('review-preview')
+  await peek('review-day', app.id('review-day'))
+}
+
+export async function lightDays({ app, look, visit }) {
+  await app.onboard()
+  await app.liveDays(6, [30, null])
+  await app.openOnDay(8)
+  await look('question')
+  await visit('review')
 }
