@@ -2,7 +2,9 @@ import type { Usage } from './budget'
 import type { Tracker } from './tracker'
 import type { Week } from './week'
 import { usageOf } from './budget'
+import { isCounted } from './day-stat'
 import { finishedDays } from './tracker'
+import { budgetOn } from './week'
 
 const OUTLIER_RATIO = 2.5
 const MOST_OUTLIERS_SHARE = 0.25
@@ -17,12 +19,19 @@ export interface WeekResult {
   usage: Usage | null
 }
 
+/** At a budget of 0 there is nothing to log, so days that were only opened are a result too. */
+function usageIn(tracker: Tracker, week: Week): Usage | null {
+  const days = finishedDays(tracker, week)
+  const daysAtZero = days.filter(stat => isCounted(stat) && budgetOn(week, stat.day) === 0).length
+  return usageOf(days) ?? (daysAtZero > 0 ? { puffs: 0, days: daysAtZero } : null)
+}
+
 /** Up to `count` weeks, oldest first and ending with week `last`. */
 export function recentWeeks(tracker: Tracker, count: number, last = tracker.week.index): WeekResult[] {
   const first = Math.max(1, last - count + 1)
   return Array.from({ length: last - first + 1 }, (_, position) => {
     const week = tracker.weekAt(first + position)
-    return { week, usage: usageOf(finishedDays(tracker, week)) }
+    return { week, usage: usageIn(tracker, week) }
   })
 }
 

@@ -80,6 +80,14 @@ it('reads as little for a page of the weekly chart at ten years as at one, and n
   expect(late).not.toContain('log/2027-01-04')
 })
 
+it('charts a week of opens as no data, but as 0 at a budget of 0', () => {
+  setUp()
+  live(1, repeat(0))
+  app.chooseLevel(0)
+  live(8, [0, 0])
+  expect(recentWeeks(tracker(), 2).map(({ usage }) => usage)).toEqual([null, { puffs: 0, days: 2 }])
+})
+
 describe('the next milestone', () => {
   const next = () => nextMilestone(tracker())
   const nextWithOnly = keys => nextMilestone({ ...tracker(), earned: new Proxy({}, { has: (_, key) => !keys.includes(key) }) })?.milestone.key

@@ -27,23 +27,33 @@ interface BarChartProps {
 
 const HEIGHT = 112
 const LINE = 2
+/** More bars than this are so thin that dashed outlines run together. */
+const CROWDED = 14
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', justifyContent: 'center' },
   slot: { flex: 1, maxWidth: 64, alignItems: 'center', gap: SPACE.xs },
   plot: { height: HEIGHT, width: '100%', alignItems: 'center', justifyContent: 'flex-end' },
   bar: { width: '56%', minHeight: LINE, borderRadius: RADIUS.bar },
-  noData: { borderWidth: 1, borderStyle: 'dashed' },
+  noData: { minHeight: 8, borderWidth: 1, borderStyle: 'dashed' },
+  thinNoData: { borderStyle: 'solid', opacity: 0.35 },
   limit: { position: 'absolute', width: '84%', height: LINE, borderRadius: 1 },
   break: { position: 'absolute', top: 10, width: '84%', height: 5, transform: [{ rotate: '-12deg' }] },
   gridline: { position: 'absolute', top: LINE - 1, width: '100%', height: 1 },
 })
 
-function Plot({ bar: { value, limit }, highest, hasGridline }: { bar: Bar, highest: number, hasGridline?: boolean }): ReactNode {
+interface PlotProps {
+  bar: Bar
+  highest: number
+  hasGridline?: boolean
+  isThin: boolean
+}
+
+function Plot({ bar: { value, limit }, highest, hasGridline, isThin }: PlotProps): ReactNode {
   const colors = useColors()
   const heightOf = (figure: number): number => Math.min(1, figure / highest) * (HEIGHT - LINE)
   const look = value === null
-    ? [styles.noData, { height: heightOf(limit ?? highest), borderColor: colors.mark }]
+    ? [styles.noData, isThin && styles.thinNoData, { height: heightOf(limit ?? highest), borderColor: colors.mark }]
     : { height: heightOf(value), backgroundColor: value > (limit ?? Infinity) ? colors.mark : colors.ringTo }
   return (
     <View style={styles.plot}>
@@ -65,7 +75,7 @@ export function BarChart({ bars, description, scale, ceiling }: BarChartProps): 
         {bars.map(bar => (
           <View key={bar.key} style={styles.slot}>
             {bar.top !== undefined && <Copy type="caption" maxScale={1}>{bar.top}</Copy>}
-            <Plot bar={bar} highest={highest} hasGridline={scale} />
+            <Plot bar={bar} highest={highest} hasGridline={scale} isThin={bars.length > CROWDED} />
             {bar.bottom !== undefined && <Copy type="caption" tone="soft" maxScale={1}>{bar.bottom}</Copy>}
           </View>
         ))}
