@@ -4,7 +4,7 @@ import type { LastPuff } from '@/domain/pacing'
 import type { Tracker } from '@/domain/tracker'
 import { useTranslation } from 'react-i18next'
 import { Copy } from '@/components/ui/copy'
-import { wallTimeOf } from '@/domain/day'
+import { DAY_MS, wallTimeOf } from '@/domain/day'
 import { lastPuff, minutesSince, usualBy, usualHours } from '@/domain/pacing'
 import { useFormat } from '@/hooks/use-language'
 import { useNow } from '@/hooks/use-now'
@@ -54,7 +54,8 @@ export function PacingLine(): ReactNode {
   const last = lastPuff(tracker, now)
   const lastText = useLastPuffText(tracker, last, now)
   const time = wallTimeOf({ at: now, offset: offsetAt(now) })
-  const canCompare = hours && last?.known === 'time' && !todayLog.isLeftOut
+  // After a clear day, the days with puffs are no longer what is usual.
+  const canCompare = hours && last?.known === 'time' && now - last.at < DAY_MS && !todayLog.isLeftOut
   const parts = [
     lastText,
     ...(canCompare ? [comparisonText(t, todayLog.total, usualBy(time, today, hours, profile.dayEnd.hour))] : []),

@@ -17,11 +17,18 @@ const styles = StyleSheet.create({
   pad: { alignItems: 'center', justifyContent: 'center', gap: SPACE.xs, borderRadius: RADIUS.sheet, userSelect: 'none' },
 })
 
+/** At a budget of 0 the pad steps back, so that SOS leads. */
+const LOOKS = {
+  leading: { ground: 'action', pressed: 'actionPressed', tone: 'onAction' },
+  quiet: { ground: 'fill', pressed: 'accentWash', tone: 'text' },
+} as const
+
 /** A press changes only its colour: a target that shrank could slip from under a fast thumb. */
 export function PuffPad({ height, onLog }: { height: number, onLog: () => void }): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
   const budget = useTrackerPart(todayBudget)
+  const look = LOOKS[budget === 0 ? 'quiet' : 'leading']
 
   const log = (): void => {
     const total = logPuff()
@@ -35,10 +42,10 @@ export function PuffPad({ height, onLog }: { height: number, onLog: () => void }
       testID="log-puff"
       onPress={log}
       pressRetentionOffset={height}
-      style={({ pressed }) => [styles.pad, { height, backgroundColor: pressed ? colors.actionPressed : colors.action }]}
+      style={({ pressed }) => [styles.pad, { height, backgroundColor: colors[pressed ? look.pressed : look.ground] }]}
     >
-      <Icon shape={Plus} tone="onAction" size={Math.round(height / 3.2)} />
-      <Copy type="title" tone="onAction">
+      <Icon shape={Plus} tone={look.tone} size={Math.round(height / 3.2)} />
+      <Copy type="title" tone={look.tone}>
         {t('today.logPuff')}
       </Copy>
     </FingerPad>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import type { ComponentProps, ReactNode } from 'react'
 import { router } from 'expo-router'
 import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import Plus from 'lucide-react-native/icons/plus'
@@ -8,16 +8,23 @@ import { StyleSheet } from 'react-native'
 import { BulkSheet } from '@/components/logging/bulk-sheet'
 import { Button } from '@/components/ui/button'
 import { Row } from '@/components/ui/layout'
+import { todayBudget } from '@/domain/tracker'
+import { useTrackerPart } from '@/hooks/use-tracker'
 import { useUndo } from '@/hooks/use-undo'
 import { openSheet } from '@/stores/sheet-store'
 import { SPACE } from '@/theme/metrics'
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1, gap: SPACE.xs, paddingHorizontal: SPACE.sm } })
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, flexShrink: 1, gap: SPACE.xs, paddingHorizontal: SPACE.sm },
+  prominent: { flexGrow: 6 },
+})
 const ACTION = { look: 'secondary', compact: true, maxScale: 1, style: styles.action } as const
+const PROMINENT_ACTION = { ...ACTION, look: 'primary', style: [styles.action, styles.prominent] } satisfies Partial<ComponentProps<typeof Button>>
 
 export function QuickActions(): ReactNode {
   const { t } = useTranslation()
   const { canUndo, undo } = useUndo()
+  const isAtZero = useTrackerPart(todayBudget) === 0
 
   return (
     <Row>
@@ -39,7 +46,7 @@ export function QuickActions(): ReactNode {
         onPress={() => openSheet(<BulkSheet />)}
       />
       <Button
-        {...ACTION}
+        {...(isAtZero ? PROMINENT_ACTION : ACTION)}
         testID="open-sos"
         icon={LifeBuoy}
         label={t('today.sos')}
