@@ -3,7 +3,9 @@ import type { Tracker } from './tracker'
 import { daysFrom } from './day'
 import { emptyHours } from './day-digest'
 
-interface TriggerShare {
+export type Digests = Pick<Tracker, 'today' | 'digestOn'>
+
+export interface TriggerShare {
   triggerId: string
   puffs: number
 }
@@ -16,23 +18,32 @@ export interface TriggerInsights {
   hours: number[]
 }
 
+export function sumOf(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0)
+}
+
+export function sumHours(days: readonly { hours: number[] }[]): number[] {
+  return emptyHours().map((_, hour) => sumOf(days.map(({ hours }) => hours[hour]!)))
+}
+
 /** Over the days from `first` to `last`, both included. */
-export function insightsOf(tracker: Pick<Tracker, 'today' | 'digestOn'>, first: Day, last: Day = tracker.today): TriggerInsights {
+export function insightsOf(tracker: Digests, first: Day, last: Day = tracker.today): TriggerInsights {
+  const digests = daysFrom(first, Math.max(0, last - first + 1)).map(tracker.digestOn)
   const byTrigger = new Map<string, number>()
-  const hours = emptyHours()
-  let puffs = 0
-  for (const digest of daysFrom(first, Math.max(0, last - first + 1)).map(tracker.digestOn)) {
-    puffs += digest.total
-    digest.hours.forEach((count, hour) => (hours[hour]! += count))
-    digest.triggers.forEach(({ id, puffs: tagged }) => byTrigger.set(id, (byTrigger.get(id) ?? 0) + tagged))
-  }
-  const shares = [...byTrigger]
-    .map(([triggerId, tagged]) => ({ triggerId, puffs: tagged }))
-    .sort((one, other) => other.puffs - one.puffs)
-  return { puffs, untagged: shares.reduce((left, share) => left - share.puffs, puffs), shares, hours }
+  for (const { id, puffs } of digests.flatMap(({ triggers }) => triggers)) byTrigger.set(id, (byTrigger.get(id) ?? 0) + puffs)
+  const shares = [...byTrigger].map(([triggerId, puffs]) => ({ triggerId, puffs })).sort((one, other) => other.puffs - one.puffs)
+  const puffs = sumOf(digests.map(({ total }) => total))
+  return { puffs, untagged: puffs - sumOf([...byTrigger.values()]), shares, hours: sumHours(digests) }
 }
 
 /** Null when nothing in those days is tagged. */
-export function topTrigger(tracker: Pick<Tracker, 'today' | 'digestOn'>, first: Day, last: Day): TriggerShare | null {
+export function topTrigger(tracker: Digests, first: Day, last: Day): TriggerShare | null {
   return insightsOf(tracker, first, last).shares[0] ?? null
+}
+
+/** The first hour with the most puffs, and its share of them all. Null when there are none. */
+export function busiestHour(hours: readonly number[]): { hour: number, share: number, isTied: boolean } | null {
+  const most = Math.max(...hours)
+  const hour = hours.indexOf(most)
+  return most === 0 ? null : { hour, share: most / sumOf(hours), isTied: hours.lastIndexOf(most) !== hour }
 }

@@ -6,6 +6,9 @@ import { parseName } from './typed-input'
 const BUILT_IN_TRIGGERS = ['stress', 'boredom', 'coffee', 'meal', 'social', 'other'] as const
 export type BuiltInTrigger = (typeof BUILT_IN_TRIGGERS)[number]
 
+export const MAX_ACTIVE_TRIGGERS = 30
+export const MAX_INTENTION = 80
+
 export interface Trigger {
   id: string
   /** Null for a built-in trigger, whose name follows the language. */
@@ -21,13 +24,47 @@ export function isBuiltIn(id: string): id is BuiltInTrigger {
   return (BUILT_IN_TRIGGERS as readonly string[]).includes(id)
 }
 
+export function activeTriggers(triggers: readonly Trigger[]): Trigger[] {
+  return triggers.filter(({ archived }) => !archived)
+}
+
+export function hasRoom(triggers: readonly Trigger[]): boolean {
+  return activeTriggers(triggers).length < MAX_ACTIVE_TRIGGERS
+}
+
+/** Moves an active trigger to `place` among the active ones. Archived ones keep their places for when they return. */
+export function withTriggerAt(triggers: readonly Trigger[], id: string, place: number): Trigger[] {
+  const active = activeTriggers(triggers)
+  const order = active.filter(trigger => trigger.id !== id)
+  order.splice(Math.max(0, place), 0, ...active.filter(trigger => trigger.id === id))
+  return triggers.map(trigger => (trigger.archived ? trigger : order.shift()!))
+}
+
 // Upper case first, so that "Straße" and "STRASSE" fold alike.
 function foldCase(name: string): string {
   return name.normalize('NFKC').toUpperCase().toLowerCase()
 }
 
+export function isAmong(name: string, names: readonly string[]): boolean {
+  return names.map(foldCase).includes(foldCase(name))
+}
+
 export function parseTriggerName(typed: string, takenNames: readonly string[]): Checked<string> {
   const name = parseName(typed, MAX_TRIGGER_NAME)
-  const isTaken = name.value !== undefined && takenNames.map(foldCase).includes(foldCase(name.value))
-  return isTaken ? refuse('nameTaken') : name
+  return name.value !== undefined && isAmong(name.value, takenNames) ? refuse('nameTaken') : name
+}
+
+/** What the app calls its own triggers, and puffs with none, in one language. */
+export type AppNames = Record<BuiltInTrigger | 'untagged', string>
+
+/** Whose name this is in any language, since the language can change after a trigger is named. */
+export function ownerOfName(name: string, triggers: readonly Trigger[], languages: readonly AppNames[]): Trigger | 'untagged' | undefined {
+  const namesOf = ({ id, name: own }: Trigger): string[] => (isBuiltIn(id) ? languages.map(names => names[id]) : [own ?? ''])
+  return isAmong(name, languages.map(({ untagged }) => untagged)) ? 'untagged' : triggers.find(trigger => isAmong(name, namesOf(trigger)))
+}
+
+/** An empty field means no line. */
+export function parseIntention(typed: string): Checked<string | null> {
+  const intention = parseName(typed, MAX_INTENTION)
+  return intention.problem?.code === 'empty' ? { value: null } : intention
 }
