@@ -1,7 +1,7 @@
 import type { Day } from '@/domain/day'
 import type { DayLog, Entry } from '@/domain/day-log'
 import { findEntry, tagEntries } from '@/domain/day-log'
-import { runAround } from '@/domain/runs'
+import { untaggedAround } from '@/domain/tagging'
 import { now } from '@/lib/clock'
 import { extendTagWindow, useLogSession } from './log-session'
 import { record, trackerAt } from './tracker-store'
@@ -28,6 +28,7 @@ export function toggleTag(triggerId: string): void {
   retagTarget((day, entry) => tag(day, [entry], entry.triggerId === triggerId ? null : triggerId))
 }
 
+/** Gives the latest tap's tag to the puffs of its run that have none. */
 export function spreadTagOverRun(): void {
-  retagTarget((day, entry, log) => tag(day, runAround(log.entries, entry.id), entry.triggerId))
+  retagTarget((day, entry, log) => tag(day, untaggedAround(log, entry.id), entry.triggerId))
 }
