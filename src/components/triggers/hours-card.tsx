@@ -34,7 +34,7 @@ export function HoursCard({ hours, puffs }: { hours: number[], puffs: number }):
         {t(busiest.isTied ? 'insights.byHourTie' : 'insights.byHourSentence', { hour: format.hour(busiest.hour), share: shareText(busiest.share) })}
       </Copy>
       <Column gap="xs">
-        <BarChart bars={hours.map((value, hour) => ({ key: hour, value }))} description={spoken.join('; ')} />
+        <BarChart bars={hours.map((value, hour) => ({ key: hour, value }))} description={spoken.join('; ')} scale />
         <Row aria-hidden gap="xs">
           {AXIS_HOURS.map(hour => (
             <Column key={hour} fill>
