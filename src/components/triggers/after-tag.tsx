@@ -25,7 +25,7 @@ export function IntentionLine({ entry }: { entry: Entry }): ReactNode {
     if (intention)
       announceNext(intention)
   }, [intention])
-  return intention ? <Copy testID="intention" type="small" tone="accent" maxScale={1.2} centered>{intention}</Copy> : null
+  return intention ? <Copy testID="intention" type="small" tone="soft" maxScale={1.2} centered>{intention}</Copy> : null
 }
 
 /** Offers the entry's tag for the untagged puffs just before it. */

@@ -43,7 +43,8 @@ export function TrendCard({ trend: { weeks, change } }: { trend: Trend }): React
     )
   }
 
-  const bars = weeks.map(({ first, share }) => ({ key: first, value: share && share * 100, top: share === null ? NO_FIGURE : shareText(share) }))
+  // Eight percent signs do not fit across a small phone, so the note names the unit.
+  const bars = weeks.map(({ first, share }) => ({ key: first, value: share && share * 100, top: share === null ? NO_FIGURE : format.number(Math.round(share * 100)) }))
   const spoken = weeks.map(({ first, share }) =>
     `${t('pattern.trend.weekFrom', { date: format.longDate(first) })}: ${share === null ? t('common.noData') : shareText(share)}`)
   return (

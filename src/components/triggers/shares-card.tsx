@@ -16,11 +16,12 @@ import { Touch } from '@/components/ui/touch'
 import { useRecord } from '@/hooks/use-record'
 import { useShareText } from '@/hooks/use-share-text'
 import { useTriggerName } from '@/hooks/use-trigger-name'
+import { MIN_TARGET, SPACE } from '@/theme/metrics'
 import { triggerIcon } from './trigger-icon'
 
 const CHEVRON = 18
 
-const styles = StyleSheet.create({ line: { rowGap: 0 }, end: { width: CHEVRON } })
+const styles = StyleSheet.create({ row: { minHeight: MIN_TARGET }, line: { gap: 0, columnGap: SPACE.sm }, end: { width: CHEVRON } })
 
 function ShareRow({ triggerId, puffs, of }: { triggerId: string | null, puffs: number, of: number }): ReactNode {
   const { t } = useTranslation()
@@ -28,7 +29,7 @@ function ShareRow({ triggerId, puffs, of }: { triggerId: string | null, puffs: n
   const nameOf = useTriggerName()
   const isUntagged = triggerId === null
   return (
-    <Row>
+    <Row style={styles.row}>
       <IconDisc shape={isUntagged ? CircleDashed : triggerIcon(triggerId)} tone={isUntagged ? 'soft' : 'accent'} size={32} />
       <Column fill gap="xs">
         <Row spread wrap style={styles.line}>
