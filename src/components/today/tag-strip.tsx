@@ -14,7 +14,8 @@ const SETTLE_MS = 250
 const styles = StyleSheet.create({
   strip: { height: STRIP_HEIGHT, justifyContent: 'center' },
   shown: { flex: 1 },
-  hidden: { display: 'none' },
+  // Android keeps the views of what is not displayed, so touches and screen readers are shut out as well.
+  hidden: { display: 'none', pointerEvents: 'none' },
 })
 
 /** True from a moment after launch, except under a sheet, which can have the same chips. */
@@ -44,7 +45,7 @@ export function TagStrip(): ReactNode {
   return (
     <View style={styles.strip}>
       {!canTag && <PacingLine />}
-      {(canTag || isSettled) && <View style={canTag ? styles.shown : styles.hidden}><TagChips /></View>}
+      {(canTag || isSettled) && <View aria-hidden={!canTag} style={canTag ? styles.shown : styles.hidden}><TagChips /></View>}
     </View>
   )
 }
