@@ -37,6 +37,12 @@ export function averageOf({ puffs, days }: Usage): number {
   return puffs / days
 }
 
+export function directionOf(figure: number, before: number): 'down' | 'same' | 'up' {
+  if (figure === before)
+    return 'same'
+  return figure < before ? 'down' : 'up'
+}
+
 /** Rounded down, so that a cut is never overstated. Negative for a budget above the baseline. */
 export function cutPct(budget: number, { baseline }: Terms): number {
   return Math.floor(((baseline - budget) * 100) / baseline)

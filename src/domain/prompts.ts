@@ -7,7 +7,7 @@ import { emptyYesterday, quietGap } from './gap'
 import { breakOf, daysFarOver, isFarOver, slipDays } from './level'
 import { BASELINE } from './limits'
 import { questionedDecision } from './question'
-import { correctedBudget } from './review'
+import { correctedBudget, recalculate } from './review'
 import { finishedDays, todayBudget } from './tracker'
 import { budgetOf, weekIndexOn } from './week'
 
@@ -74,6 +74,11 @@ function afterHeavyDays({ profile }: Tracker, days: Day[], count: number): Findi
   return days.length < count ? null : { occasion: weekIndexOn(days.at(-1)!, profile.startDay), since: addDays(days[count - 1]!, 1) }
 }
 
+function gapOffer(tracker: Tracker): Finding | null {
+  const days = quietGap(tracker)
+  return days.length > 0 ? { occasion: days[0]!, since: addDays(days.findLast(day => tracker.digestOn(day).state === 'unknown')!, 1), days } : null
+}
+
 function baselineOffer(tracker: Tracker): Finding | null {
   const { week, profile: { terms } } = tracker
   if (week.index !== 2 || week.decision?.question?.answer === 'yes')
@@ -97,10 +102,7 @@ function lacksEarlierPuffs({ today, profile, todayLog: { isLeftOut, statedTotal,
 const FINDERS: Record<PromptKind, (tracker: Tracker) => Finding | null> = {
   // A flight west can put today one date before the set-up day.
   clock: ({ today, profile }) => (today < profile.startDay - 1 ? { occasion: today } : null),
-  gap: (tracker) => {
-    const days = quietGap(tracker)
-    return days.length > 0 ? { occasion: days[0]!, days } : null
-  },
+  gap: gapOffer,
   question: (tracker) => {
     const question = questionedDecision(tracker)?.question
     return question?.answer === null ? weekly(tracker, { figure: question.ifComplete.budget, days: question.lightDays }) : null
@@ -114,7 +116,8 @@ const FINDERS: Record<PromptKind, (tracker: Tracker) => Finding | null> = {
   slip: tracker => afterHeavyDays(tracker, slipDays(tracker), 1),
   yesterday: (tracker) => {
     const day = emptyYesterday(tracker)
-    return day === null ? null : { occasion: tracker.today, days: [day] }
+    // The end of a gap is no fresher than the gap, and an answer about it alone would leave the rest unasked.
+    return day === null ? null : { occasion: tracker.today, since: gapOffer(tracker)?.since ?? tracker.today, days: [day] }
   },
   recalculation: (tracker) => {
     const figure = correctedBudget(tracker)
@@ -131,8 +134,8 @@ const FINDERS: Record<PromptKind, (tracker: Tracker) => Finding | null> = {
   },
   baseline: baselineOffer,
   heavyWeek: (tracker) => {
-    const { decision, chosenOn } = tracker.week
-    if (!decision?.usage || decision.previousBudget === 0 || chosenOn !== null)
+    const decision = recalculate(tracker)
+    if (!decision?.usage || decision.previousBudget === 0 || tracker.week.chosenOn !== null)
       return null
     const figure = averageOf(decision.usage)
     return isFarOver(figure, decision.previousBudget) && figure > decision.budget ? weekly(tracker, { figure }) : null

@@ -14,7 +14,7 @@ import { progressIn } from './progress'
 import { finishedDays } from './tracker'
 import { budgetOf, budgetOn, daysThatDecide, decisionAfter } from './week'
 
-export type DayVerdict = 'noData' | 'leftOut' | 'opened' | 'openedAsZero' | 'light' | 'noPuffs' | 'within' | 'over'
+type DayVerdict = 'noData' | 'leftOut' | 'opened' | 'openedAsZero' | 'light' | 'noPuffs' | 'within' | 'over'
 
 export interface ReviewedDay extends DatedDigest {
   budget: number

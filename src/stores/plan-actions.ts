@@ -60,6 +60,11 @@ export function chooseLevel(level: number): void {
   record(tracker, changes, ({ write }) => write(KEYS.answered, answered))
 }
 
+/** Choosing the level that applies already changes nothing, so the days so far still count and any question stays open. */
+export function keepLevel(): void {
+  saveRecord('answered', withPromptsAnswered(trackerAt(now()), LEVEL_PROMPTS))
+}
+
 /** Answers, or answers again, whether last week's light days were complete. Null opens the question again. */
 export function answerQuestion(answer: Answer | null): void {
   const tracker = trackerAt(now())

@@ -66,8 +66,8 @@ test('a half-logged week can be left out whole, and a day’s total given', asyn
 test('the review names the top trigger and the change from the week before', async ({ app, page }) => {
   await app.launchSample()
   await page.goto('/review')
-  await expect(app.id('review-trigger')).toHaveText(/^(Coffee|Stress|Meal)$/)
-  await expect(app.id('review-change')).toHaveText(/^−\d/)
+  await expect(app.id('review-trigger')).toHaveText(/^Top trigger: Coffee \(\d+ puffs\)$/)
+  await expect(app.id('review-change')).toHaveText(/^You logged [\d.]+ a day fewer than the week before$/)
 })
 
 test('one tap marks a gap at a low budget, and Undo takes it back', async ({ app, page }) => {
@@ -160,4 +160,36 @@ test('a plan set up under a clock that was ahead starts again only after a confi
   await app.liveDays(-729, [180])
   await app.openOnDay(-722)
   await expect(app.id('week-banner')).toHaveText('Week 2 · budget 162/day')
+})
+
+test('saving the budget as it is leaves the question open', async ({ app }) => {
+  await app.onboard()
+  await app.liveDays(7, [20])
+  await app.openOnDay(8, '/plan')
+  await app.id('change-budget').click()
+  await app.save()
+  await expect(app.id('light-yes')).toContainText('Yes, use 18')
+})
+
+test('on a small phone the fullest card shows whole in each language, or as a line, and the pad stays put', async ({ app, page }) => {
+  await app.onboard({ baseline: 1500 })
+  await app.liveDays(5, [100, 100, null])
+  await app.openOnDay(8)
+  for (const language of ['pl', 'de', 'fr', 'ko', 'en']) {
+    await page.evaluate(text => localStorage.setItem('vape-tracker\\preferences', text), JSON.stringify({ language, theme: 'light' }))
+    for (const [width, height] of [[375, 667], [320, 568]]) {
+      await page.setViewportSize({ width, height })
+      await page.reload()
+      await expect.soft(app.id('prompt-question'), `${language} at ${width}`).toBeInViewport({ ratio: 0.99 })
+      await expect(app.id('light-yes')).toHaveCount(width === 375 ? 1 : 0)
+    }
+  }
+  const pad = await app.id('log-puff').boundingBox()
+  await app.id('prompt-question').click()
+  await app.id('light-no').click()
+  await expect(app.sheet).toHaveCount(0)
+  await app.id('prompt-yesterday').click()
+  await app.button('Dismiss').click()
+  await expect(app.id('prompt-yesterday')).toHaveCount(0)
+  expect(await app.id('log-puff').boundingBox()).toEqual(pad)
 })

@@ -220,6 +220,14 @@ describe('a gap at a low budget', () => {
     expect([progress().days, markOn(9), kind()]).toEqual([8, null, 'gap'])
   })
 
+  it('stays ahead of yesterday when it is ignored, but not of a new week’s review', () => {
+    setUp({ baseline: 5 })
+    live(0, [5, 5, 5, null, null, 0, 0])
+    expect(kind()).toBe('gap')
+    openOn(7)
+    expect(kind()).toBe('review')
+  })
+
   it('starts after a day that was not fully logged', () => {
     stop()
     openOn(12)

@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/card'
 import { Copy } from '@/components/ui/copy'
 import { Icon } from '@/components/ui/icon'
 import { Column, Row } from '@/components/ui/layout'
+import { directionOf } from '@/domain/budget'
 import { budgetOf } from '@/domain/week'
 import { useDecisionText } from '@/hooks/use-decision-text'
 import { useColors } from '@/hooks/use-theme'
@@ -26,14 +27,15 @@ interface BudgetCardProps {
 const CHANGE_ICONS = { down: ArrowDown, up: ArrowUp, same: Equal }
 
 const styles = StyleSheet.create({
+  figure: { rowGap: 0 },
   change: { borderRadius: RADIUS.card, paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs, maxWidth: '100%' },
 })
 
 function Change({ budget, previous }: { budget: number, previous: number }): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
-  const isDown = budget < previous
-  const direction = budget === previous ? 'same' : isDown ? 'down' : 'up'
+  const direction = directionOf(budget, previous)
+  const isDown = direction === 'down'
   return (
     <Row gap="xs" style={[styles.change, { backgroundColor: isDown ? colors.accentFill : colors.fill }]}>
       <Icon shape={CHANGE_ICONS[direction]} tone={isDown ? 'accent' : 'soft'} size={14} />
@@ -54,7 +56,7 @@ export function BudgetCard({ label, testID, week, decision, children }: BudgetCa
     <Card featured>
       <Column accessible>
         <Copy type="smallLabel" tone="soft">{label}</Copy>
-        <Row wrap gap="md">
+        <Row wrap gap="md" style={styles.figure}>
           <Copy type="display" testID={testID}>{budget}</Copy>
           {decision && <Change budget={budget} previous={decision.previousBudget} />}
         </Row>

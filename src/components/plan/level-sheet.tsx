@@ -11,7 +11,7 @@ import { budgetOf } from '@/domain/week'
 import { useFormat } from '@/hooks/use-language'
 import { useTrackerPart } from '@/hooks/use-tracker'
 import { useTypedForm } from '@/hooks/use-typed-form'
-import { chooseLevel } from '@/stores/plan-actions'
+import { chooseLevel, keepLevel } from '@/stores/plan-actions'
 
 export function LevelSheet(): ReactNode {
   const { t } = useTranslation()
@@ -19,11 +19,12 @@ export function LevelSheet(): ReactNode {
   const format = useFormat()
   const choices = levelChoices(tracker)
   const range = levelRange(tracker, choices)
-  const form = useTypedForm({ level: String(budgetOf(tracker.week)) })
+  const budget = budgetOf(tracker.week)
+  const form = useTypedForm({ level: String(budget) })
   const level = parseWhole(form.texts.level, range)
 
   return (
-    <FormSheet title={t('level.title')} isDirty={form.isDirty} value={level.value} onSave={chooseLevel}>
+    <FormSheet title={t('level.title')} isDirty={form.isDirty} value={level.value} onSave={chosen => (chosen === budget ? keepLevel() : chooseLevel(chosen))}>
       <Copy type="small" tone="soft">
         {t('level.body')}
       </Copy>

@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
   top: { alignItems: 'flex-start', marginRight: -SPACE.md },
   dismiss: { marginVertical: -SPACE.sm },
   answers: { rowGap: SPACE.xs },
-  aside: { paddingHorizontal: SPACE.xs },
+  aside: { paddingHorizontal: SPACE.sm, marginBottom: -SPACE.xs },
 })
 
 export function PromptCard({ prompt }: { prompt: Prompt }): ReactNode {

@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react'
-import { useRef } from 'react'
+import type { LayoutChangeEvent } from 'react-native'
+import { useRef, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { TabScreen } from '@/components/shell/tab-screen'
-import { BudgetRing } from '@/components/today/budget-ring'
 import { DayLinks } from '@/components/today/day-links'
+import { DaySummary } from '@/components/today/day-summary'
 import { LatestRuns } from '@/components/today/latest-runs'
-import { PromptCard } from '@/components/today/prompt-card'
 import { PuffPad } from '@/components/today/puff-pad'
 import { QuickActions } from '@/components/today/quick-actions'
 import { RunTagOffer, TagStrip } from '@/components/today/tag-strip'
-import { WeekBanner } from '@/components/today/week-banner'
 import { PageFrame } from '@/components/ui/page'
-import { usePrompt } from '@/hooks/use-prompt'
 import { COLUMN, SPACE } from '@/theme/metrics'
 
 const styles = StyleSheet.create({
@@ -23,9 +21,14 @@ const styles = StyleSheet.create({
 export default function Today(): ReactNode {
   const scrollRef = useRef<ScrollView>(null)
   const { height } = useWindowDimensions()
-  const prompt = usePrompt()
-  const ringSize = Math.round(Math.min(280, Math.max(144, height * 0.26)))
   const padHeight = Math.round(Math.min(220, Math.max(92, height * 0.25 - 50)))
+
+  // The most that it has been, so that a passing notice does not resize the ring.
+  const [upper, setUpper] = useState<{ windowHeight: number, height: number }>()
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    if (upper?.windowHeight !== height || layout.height > upper.height)
+      setUpper({ windowHeight: height, height: layout.height })
+  }
 
   const showRing = (): void => scrollRef.current?.scrollTo({ y: 0, animated: false })
 
@@ -42,10 +45,8 @@ export default function Today(): ReactNode {
           </>
         )}
       >
-        <ScrollView ref={scrollRef} style={styles.upper} showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
-          <WeekBanner />
-          <BudgetRing size={ringSize} />
-          {prompt && <PromptCard prompt={prompt} />}
+        <ScrollView ref={scrollRef} style={styles.upper} onLayout={measure} showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
+          <DaySummary room={upper?.windowHeight === height ? upper.height - 2 * SPACE.sm : null} />
           <LatestRuns />
           <DayLinks />
         </ScrollView>
