@@ -16,6 +16,9 @@ export type ProblemCode
     | 'future'
     | 'tooOld'
     | 'belowLogged'
+    | 'overEntry'
+    | 'overDay'
+    | 'riseOverDay'
 
 /** Why input was refused. `min` and `max` fill in the message. */
 export interface Problem {

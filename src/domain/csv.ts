@@ -2,7 +2,7 @@ import type { Day } from './day'
 import type { Entry } from './day-log'
 import { unparse } from 'papaparse'
 import { clockText, isoDate, wallTimeOf } from './day'
-import { hasTime } from './day-log'
+import { hasTime, puffsByTrigger } from './day-log'
 
 // Excel reads a file as UTF-8 only if it starts with this mark.
 const BYTE_ORDER_MARK = '\uFEFF'
@@ -21,13 +21,13 @@ export function csvHeader(delimiter: Delimiter): string {
   return `${BYTE_ORDER_MARK}${['date', 'time', 'count', 'trigger'].join(delimiter)}\r\n`
 }
 
+/** The puffs that have no time come last, as one row for each trigger. */
 export function csvRows(day: Day, entries: readonly Entry[], triggerName: (id: string) => string, delimiter: Delimiter): string {
-  return csvLines(
-    entries.map((entry) => {
-      const { date, minute } = wallTimeOf(entry)
-      const when = hasTime(entry) ? [isoDate(date), clockText(minute)] : [isoDate(day), '']
-      return [...when, entry.count, entry.triggerId === null ? '' : triggerName(entry.triggerId)]
-    }),
-    delimiter,
-  )
+  const nameOf = (id: string | null): string => (id === null ? '' : triggerName(id))
+  const timed = entries.filter(hasTime).map((entry) => {
+    const { date, minute } = wallTimeOf(entry)
+    return [isoDate(date), clockText(minute), entry.count, nameOf(entry.triggerId)]
+  })
+  const untimed = [...puffsByTrigger(entries.filter(entry => !hasTime(entry)))].map(([id, puffs]) => [isoDate(day), '', puffs, nameOf(id)])
+  return csvLines([...timed, ...untimed], delimiter)
 }

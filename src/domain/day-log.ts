@@ -45,9 +45,18 @@ export function puffsIn(entries: readonly Entry[]): number {
   return entries.reduce((sum, entry) => sum + entry.count, 0)
 }
 
+/** Null stands for the untagged. */
+export function puffsByTrigger(entries: readonly Entry[]): Map<string | null, number> {
+  return entries.reduce((sums, { triggerId, count }) => sums.set(triggerId, (sums.get(triggerId) ?? 0) + count), new Map<string | null, number>())
+}
+
 /** A day total or a counter reading says that there were puffs, but not when. */
 export function hasTime({ kind }: Entry): boolean {
   return kind === 'tap' || kind === 'bulk'
+}
+
+export function untimedIn({ entries }: DayLog): Entry[] {
+  return entries.filter(entry => !hasTime(entry))
 }
 
 export function withEntries(log: DayLog, entries: Entry[]): DayLog {
@@ -79,9 +88,11 @@ export function addEntry(log: DayLog, draft: EntryDraft, now: number): DayLog {
   return putEntry(log, newEntry(log, draft, now))
 }
 
+/** A stated total goes with the puffs that it added. */
 export function removeEntries(log: DayLog, ids: readonly number[]): DayLog {
   const removed = new Set(ids)
-  return withEntries(log, log.entries.filter(entry => !removed.has(entry.id)))
+  const statedTotal = log.entries.some(({ id, kind }) => kind === 'total' && removed.has(id)) ? null : log.statedTotal
+  return withEntries({ ...log, statedTotal }, log.entries.filter(entry => !removed.has(entry.id)))
 }
 
 export function tagEntries(log: DayLog, ids: readonly number[], triggerId: string | null, now: number): DayLog {
@@ -108,7 +119,7 @@ export function setTotal(log: DayLog, total: number, moment: Moment, now: number
   let value: DayLog = { ...log, statedTotal: total, isLeftOut: false }
   if (total > log.total)
     return { value: addEntry(value, { ...moment, count: total - log.total, triggerId: null, kind: 'total' }, now) }
-  for (const entry of log.entries.filter(other => !hasTime(other)).sort((one, other) => other.id - one.id)) {
+  for (const entry of untimedIn(log).sort((one, other) => other.id - one.id)) {
     if (value.total > total)
       value = putEntry(value, { ...entry, count: Math.max(0, entry.count - (value.total - total)), updatedAt: now })
   }

@@ -1,6 +1,7 @@
 import type { Checked } from './checked'
 import type { Day, DayEnd, DayTime, Moment } from './day'
 import type { DatedLog, Entry } from './day-log'
+import type { Range } from './limits'
 import type { Tracker } from './tracker'
 import { refuse } from './checked'
 import { addDays, momentAt, wallTimeDuring, wallTimeOf } from './day'
@@ -8,6 +9,7 @@ import { findEntry, hasTime, newEntry, putEntry, removeEntries } from './day-log
 import { BACKDATE_DAYS, DAY_END_HOURS, DAY_TOTAL, ENTRY_COUNT } from './limits'
 
 const LATEST_DAY_END = Math.max(...DAY_END_HOURS) * 60
+const NOON = 12 * 60
 
 /** The time now, and the phone's zone for any other time. */
 export interface Clock {
@@ -39,25 +41,44 @@ export function earliestDayToState({ today, profile }: Tracker): Day {
   return Math.min(profile.startDay, earliestLoggableDay(today)) as Day
 }
 
+export function entryCountRange(entry?: Entry): Range {
+  return entry && !hasTime(entry) ? { ...ENTRY_COUNT, max: DAY_TOTAL.max } : ENTRY_COUNT
+}
+
 export function checkEntryCount(count: number, entry?: Entry): Checked<number> {
-  const range = entry && !hasTime(entry) ? { ...ENTRY_COUNT, max: DAY_TOTAL.max } : ENTRY_COUNT
+  const range = entryCountRange(entry)
   return Number.isInteger(count) && count >= range.min && count <= range.max ? { value: count } : refuse('outOfRange', range)
 }
 
 export function checkDay(day: Day, today: Day, earliest: Day): Checked<Day> {
   if (day > today)
     return refuse('future')
-  return day < earliest ? refuse('tooOld', { max: BACKDATE_DAYS }) : { value: day }
+  return day < earliest ? refuse('tooOld', { max: today - earliest }) : { value: day }
 }
 
-export function checkEntryTime(moment: Moment, day: Day, now: Moment, earliest: Day): Checked<Moment> {
+export function checkDayToState(tracker: Tracker, day: Day): Checked<Day> {
+  return checkDay(day, tracker.today, earliestDayToState(tracker))
+}
+
+export function checkEntryTime(moment: Moment, day: Day, now: Moment, days: { today: Day, earliest: Day }): Checked<Moment> {
   if (moment.at > now.at)
     return refuse('future')
-  return day < earliest ? refuse('tooOld', { max: BACKDATE_DAYS }) : { value: moment }
+  return day < days.earliest ? refuse('tooOld', { max: days.today - days.earliest }) : { value: moment }
+}
+
+/** The pad alone can take a day past its limit. Such a day can still be corrected, so long as it does not rise. */
+export function checkDayLimit(logs: DatedLog[], logOn: Tracker['logOn']): Checked<DatedLog[]> {
+  const isOver = logs.some(([day, { total }]) => total > Math.max(DAY_TOTAL.max, logOn(day).total))
+  return isOver ? refuse('overDay', { max: DAY_TOTAL.max }) : { value: logs }
 }
 
 export function momentDuring(time: DayTime, dayEnd: DayEnd, { offsetAt }: Clock): Moment {
   return momentAt(wallTimeDuring(time, dayEnd), offsetAt)
+}
+
+/** For puffs with no time. It only sorts them among the others, and is never shown. */
+export function untimedMoment({ today, profile }: Tracker, day: Day, clock: Clock): Moment {
+  return day === today ? clock.now : momentDuring({ day, minute: NOON }, profile.dayEnd, clock)
 }
 
 /** Within its day, an entry keeps the clock of the place, and the day's end, that it was logged under. */
@@ -73,13 +94,12 @@ function editedMoment({ day, entry }: DatedEntry, time: DayTime, dayEnd: DayEnd,
 
 function retimed(tracker: Tracker, source: DatedEntry, time: DayTime, clock: Clock): Checked<Entry> {
   const { day, entry } = source
-  const isSameMinute = time.minute === wallTimeOf(entry).minute
-  if (time.day === day && isSameMinute)
+  const { today, profile } = tracker
+  if (time.day === day && (!hasTime(entry) || time.minute === wallTimeOf(entry).minute))
     return { value: entry }
-  const moment = editedMoment(source, time, tracker.profile.dayEnd, clock)
-  const { problem } = checkEntryTime(moment, time.day, clock.now, earliestDayToMoveTo(day, tracker.today))
-  // Puffs that are given a time of day become an ordinary entry.
-  return problem ? { problem } : { value: { ...entry, ...moment, kind: hasTime(entry) || isSameMinute ? entry.kind : 'bulk' } }
+  const moment = hasTime(entry) ? editedMoment(source, time, profile.dayEnd, clock) : untimedMoment(tracker, time.day, clock)
+  const { problem } = checkEntryTime(moment, time.day, clock.now, { today, earliest: earliestDayToMoveTo(day, today) })
+  return problem ? { problem } : { value: { ...entry, ...moment } }
 }
 
 /** The logs that an edit changes, and where the entry ends up. */
@@ -91,10 +111,10 @@ export function applyEdit(tracker: Tracker, source: DatedEntry, edit: EntryEdit,
   const { day } = edit.time
   const log = tracker.logOn(day)
   const edited = { ...timed!, count: edit.count, triggerId: edit.triggerId, updatedAt: clock.now.at }
-  if (day === source.day)
-    return { value: { day, entry: edited, logs: [[day, putEntry(log, edited)]] } }
+  const isMove = day !== source.day
   // Ids are unique only within a day.
-  const entry = findEntry(log, edited.id) ? newEntry(log, edited, clock.now.at) : edited
-  const left = removeEntries(tracker.logOn(source.day), [source.entry.id])
-  return { value: { day, entry, logs: [[source.day, left], [day, putEntry(log, entry)]] } }
+  const entry = isMove && findEntry(log, edited.id) ? newEntry(log, edited, clock.now.at) : edited
+  const left: DatedLog[] = isMove ? [[source.day, removeEntries(tracker.logOn(source.day), [source.entry.id])]] : []
+  const logs = checkDayLimit([...left, [day, putEntry(log, entry)]], tracker.logOn)
+  return logs.problem ? logs : { value: { day, entry, logs: logs.value } }
 }

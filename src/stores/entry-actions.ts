@@ -1,13 +1,13 @@
+import type { PutBack } from './undo-actions'
 import type { Problem } from '@/domain/checked'
 import type { Day } from '@/domain/day'
 import type { DatedLog, Entry } from '@/domain/day-log'
 import type { DatedEntry, EntryEdit } from '@/domain/entry-rules'
 import { findEntry, removeEntries } from '@/domain/day-log'
 import { applyEdit } from '@/domain/entry-rules'
-import { changeBetween, reverse } from '@/domain/undo'
 import { clock, now } from '@/lib/clock'
 import { record, trackerAt } from './tracker-store'
-import { followMove, once } from './undo-actions'
+import { followMove, putBackFrom } from './undo-actions'
 
 export function editEntry({ day, entry }: DatedEntry, edit: EntryEdit): Problem | undefined {
   const here = clock()
@@ -22,13 +22,10 @@ export function editEntry({ day, entry }: DatedEntry, edit: EntryEdit): Problem 
 }
 
 /** Gives a function that brings the entries back. */
-export function deleteEntries(day: Day, entries: readonly Entry[]): () => void {
+export function deleteEntries(day: Day, entries: readonly Entry[]): PutBack {
   const tracker = trackerAt(now())
   const logs: DatedLog[] = [[day, removeEntries(tracker.logOn(day), entries.map(({ id }) => id))]]
-  const deletion = changeBetween(tracker.logOn, logs)
+  const putBack = putBackFrom(tracker, logs, (later, restored) => record(later, { logs: restored }))
   record(tracker, { logs })
-  return once(() => {
-    const later = trackerAt(now())
-    record(later, { logs: reverse(deletion, later.logOn) })
-  })
+  return putBack
 }

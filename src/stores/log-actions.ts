@@ -1,20 +1,24 @@
 import type { Problem } from '@/domain/checked'
+import type { ReadingInput } from '@/domain/counter'
 import type { Day, DayTime } from '@/domain/day'
-import type { DayMark } from '@/domain/day-log'
+import type { DatedLog, DayMark } from '@/domain/day-log'
+import { takeReading } from '@/domain/counter'
 import { addEntry, putEntry, setMark, setTotal, tapEntry } from '@/domain/day-log'
-import { checkDay, checkEntryCount, checkEntryTime, earliestDayToState, earliestLoggableDay, momentDuring } from '@/domain/entry-rules'
+import { checkDayLimit, checkDayToState, checkEntryCount, checkEntryTime, earliestLoggableDay, momentDuring, untimedMoment } from '@/domain/entry-rules'
 import { clock, now } from '@/lib/clock'
+import { KEYS } from '@/lib/storage/keys'
 import { latestUndoStep, useLogSession } from './log-session'
-import { record, trackerAt } from './tracker-store'
+import { currentRecords, record, trackerAt } from './tracker-store'
 import { recordAddition } from './undo-actions'
 
-const NOON = 12 * 60
 const FIRST_LOG = { logs: 1 }
 
 export interface BulkLog {
   count: number
   /** Null is the moment of saving. */
   time: DayTime | null
+  /** What the form showed. It stands in for the moment of saving once its day has ended. */
+  shownTime?: DayTime
   triggerId: string | null
 }
 
@@ -35,28 +39,41 @@ export function logPuff(): number {
   return log.total
 }
 
-export function logSeveral({ count, time, triggerId }: BulkLog): Problem | undefined {
+export function logSeveral({ count, time: chosen, shownTime, triggerId }: BulkLog): Problem | undefined {
   const here = clock()
   const tracker = trackerAt(here.now)
-  const day = time?.day ?? tracker.today
-  const moment = time ? momentDuring(time, tracker.profile.dayEnd, here) : here.now
-  const problem = checkEntryCount(count).problem ?? checkEntryTime(moment, day, here.now, earliestLoggableDay(tracker.today)).problem
+  const { today, profile, logOn } = tracker
+  const time = chosen ?? (shownTime?.day === today ? undefined : shownTime)
+  const day = time?.day ?? today
+  const moment = time ? momentDuring(time, profile.dayEnd, here) : here.now
+  const logs: DatedLog[] = [[day, addEntry(logOn(day), { ...moment, count, triggerId, kind: 'bulk' }, here.now.at)]]
+  const problem = checkEntryCount(count).problem
+    ?? checkEntryTime(moment, day, here.now, { today, earliest: earliestLoggableDay(today) }).problem
+    ?? checkDayLimit(logs, logOn).problem
   if (!problem)
-    recordAddition(tracker, [[day, addEntry(tracker.logOn(day), { ...moment, count, triggerId, kind: 'bulk' }, here.now.at)]])
+    recordAddition(tracker, logs, { alongside: ({ write }) => write(KEYS.lastBulkCount, count) })
   return problem
 }
 
 export function setDayTotal(day: Day, total: number): Problem | undefined {
   const here = clock()
   const tracker = trackerAt(here.now)
-  const { problem: dayProblem } = checkDay(day, tracker.today, earliestDayToState(tracker))
+  const { problem: dayProblem } = checkDayToState(tracker, day)
   if (dayProblem)
     return dayProblem
-  // The moment only sorts these puffs among the others. It is never shown.
-  const moment = day === tracker.today ? here.now : momentDuring({ day, minute: NOON }, tracker.profile.dayEnd, here)
-  const { value: log, problem } = setTotal(tracker.logOn(day), total, moment, here.now.at)
+  const { value: log, problem } = setTotal(tracker.logOn(day), total, untimedMoment(tracker, day, here), here.now.at)
   if (log)
     recordAddition(tracker, [[day, log]])
+  return problem
+}
+
+export function logReading(input: ReadingInput): Problem | undefined {
+  const here = clock()
+  const tracker = trackerAt(here.now)
+  const before = currentRecords().counter
+  const { value: taken, problem } = takeReading(tracker, before, input, here)
+  if (taken)
+    recordAddition(tracker, taken.logs, { counter: { before, after: taken.counter } })
   return problem
 }
 

@@ -1,86 +1,98 @@
 import type { UndoStep } from './log-session'
+import type { Problem } from '@/domain/checked'
+import type { CounterReading } from '@/domain/counter'
 import type { Day } from '@/domain/day'
 import type { DatedLog } from '@/domain/day-log'
 import type { DatedEntry } from '@/domain/entry-rules'
 import type { Tracker } from '@/domain/tracker'
-import type { LogChange } from '@/domain/undo'
 import type { Transaction } from '@/lib/storage/transaction'
-import { changeBetween, isEmptyChange, latestAdditionToday, reverse, withEntryMoved } from '@/domain/undo'
+import { readingWithout } from '@/domain/counter'
+import { additionOf, changeBetween, isEmptyChange, latestEntryToday, restatement, reverse, stands, wayBack, withEntryMoved } from '@/domain/undo'
 import { now } from '@/lib/clock'
 import { KEYS } from '@/lib/storage/keys'
 import { latestUndoStep, setUndoStep } from './log-session'
-import { record, trackerAt } from './tracker-store'
+import { currentRecords, record, trackerAt } from './tracker-store'
+
+/** Brings back what was taken, unless the day has no room for it any more. */
+export type PutBack = () => Problem | undefined
 
 export interface Undone {
   /** The day that it changed, or the latest of them. */
   day: Day
+  dayCount: number
   /** Negative if it raised the day again, after a total had been lowered. */
   puffs: number
   /** What that day is left with. */
   total: number
-  putBack: () => void
+  isReading: boolean
+  putBack: PutBack
 }
 
-type Addition = Pick<UndoStep, 'change' | 'counter'>
+type Alongside = (transaction: Transaction) => void
 
-function counterWriter(counter: UndoStep['counter'], side: 'before' | 'after'): ((transaction: Transaction) => void) | undefined {
+function counterWriter(counter: UndoStep['counter'], side: 'before' | 'after'): Alongside | undefined {
   return counter && (({ write }) => write(KEYS.counter, counter[side]))
 }
 
-function pushStep({ today }: Tracker, addition: Addition): void {
-  setUndoStep({ ...addition, madeOn: today, earlier: latestUndoStep(today) })
-}
-
 /** Saves a bulk log, day total or counter reading as one step for Undo. */
-export function recordAddition(tracker: Tracker, logs: DatedLog[], extras: Pick<UndoStep, 'counter'> & { alongside?: (transaction: Transaction) => void } = {}): void {
+export function recordAddition(tracker: Tracker, logs: DatedLog[], extras: Pick<UndoStep, 'counter'> & { alongside?: Alongside } = {}): void {
   const { counter, alongside } = extras
-  const change = changeBetween(tracker.logOn, logs)
+  const made = changeBetween(tracker.logOn, logs)
+  const change = isEmptyChange(made) && logs[0] ? restatement(...logs[0]) : made
   const measures = { logs: Number(change.counts.length > 0), tags: Number(change.counts.some(({ entry }) => entry.triggerId !== null)) }
   record(tracker, { logs, measures }, (transaction) => {
     counterWriter(counter, 'after')?.(transaction)
     alongside?.(transaction)
   })
-  if (counter || !isEmptyChange(change))
-    pushStep(tracker, { change, counter })
+  setUndoStep({ change, counter, madeOn: tracker.today, earlier: latestUndoStep(tracker.today) })
 }
 
-/** A second press must double nothing. */
-export function once(run: () => void): () => void {
-  let hasRun = false
+/** Call it before `logs` are saved. A second press of what it gives doubles nothing. */
+export function putBackFrom(tracker: Tracker, logs: DatedLog[], save: (later: Tracker, restored: DatedLog[]) => void): PutBack {
+  const restore = wayBack(tracker.logOn, logs)
+  let isBack = false
   return () => {
-    if (!hasRun) {
-      hasRun = true
-      run()
-    }
+    if (isBack)
+      return
+    const later = trackerAt(now())
+    const { value: restored, problem } = restore(later.logOn)
+    isBack = !problem
+    if (restored)
+      save(later, restored)
+    return problem
   }
 }
 
-function undo(tracker: Tracker, { change, counter }: Addition): Undone | null {
-  const logs = reverse(change, tracker.logOn)
-  const undoing: LogChange = changeBetween(tracker.logOn, logs)
-  if (isEmptyChange(undoing) && !(counter && isEmptyChange(change)))
+function stepFromLog(tracker: Tracker, counter: CounterReading | null): UndoStep | null {
+  const { today: day, todayLog } = tracker
+  const entry = latestEntryToday(tracker)
+  if (!entry)
     return null
-  record(tracker, { logs }, counterWriter(counter, 'before'))
-  const day = logs.length > 0 ? (Math.max(...logs.map(([changed]) => changed)) as Day) : tracker.today
-  const putBack = (): void => {
-    const later = trackerAt(now())
-    recordAddition(later, reverse(undoing, later.logOn), { counter })
-  }
-  return { day, puffs: undoing.counts.reduce((sum, { puffs }) => sum - puffs, 0), total: tracker.logOn(day).total, putBack: once(putBack) }
+  const readings = entry.kind === 'counter' && counter ? { before: readingWithout(counter, { day, entry }), after: counter } : undefined
+  return { change: additionOf({ day, entry }, todayLog), counter: readings, madeOn: day, earlier: null }
+}
+
+/** What Undo would take back. It passes over a step whose entry has been deleted, but a reading outlives its puffs. */
+export function nextUndoStep(tracker: Tracker): UndoStep | null {
+  let step = latestUndoStep(tracker.today)
+  while (step && !step.counter && !stands(step.change, tracker.logOn)) step = step.earlier
+  return step ?? stepFromLog(tracker, currentRecords().counter)
 }
 
 /** Reverses the latest tap, bulk log, counter reading or day total made today. Null if there is none. */
 export function undoLast(): Undone | null {
   const tracker = trackerAt(now())
-  // A step whose entry has been deleted has nothing left to take back.
-  for (let step = latestUndoStep(tracker.today); step; step = step.earlier) {
-    const undone = undo(tracker, step)
-    setUndoStep(step.earlier)
-    if (undone)
-      return undone
-  }
-  setUndoStep(null)
-  return undo(tracker, { change: latestAdditionToday(tracker) })
+  const step = nextUndoStep(tracker)
+  if (!step)
+    return null
+  const { change, counter, earlier } = step
+  const logs = reverse(change, tracker.logOn)
+  const puffs = logs.reduce((sum, [changed, log]) => sum + tracker.logOn(changed).total - log.total, 0)
+  const putBack = putBackFrom(tracker, logs, (later, restored) => recordAddition(later, restored, { counter }))
+  record(tracker, { logs }, counterWriter(counter, 'before'))
+  setUndoStep(earlier)
+  const day = logs.length > 0 ? (Math.max(...logs.map(([changed]) => changed)) as Day) : tracker.today
+  return { day, dayCount: logs.length, puffs, total: tracker.logOn(day).total, isReading: counter !== undefined, putBack }
 }
 
 /** Keeps Undo pointed at an entry that was moved to another day. */

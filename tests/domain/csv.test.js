@@ -21,6 +21,11 @@ it('leaves an untagged cell empty, and writes nothing for an empty day', () => {
   expect(csvRows(0, [], String, ',')).toBe('')
 })
 
+it('gives a day one row for each trigger of its puffs with no time, after the others', () => {
+  const untimed = [['total', null], ['counter', 'own'], ['counter', null]].map(([kind, triggerId]) => ({ ...entry, kind, triggerId }))
+  expect(csvRows(20_824, [...untimed, entry], String, ',')).toBe('2027-01-06,20:15,15,"own"\r\n2027-01-06,,30,\r\n2027-01-06,,15,"own"\r\n')
+})
+
 it('invents no time for a day total', () => {
   expect(csvRows(20_824, [{ ...entry, kind: 'total', triggerId: null }], String, ',')).toBe('2027-01-06,,15,\r\n')
 })

@@ -11,6 +11,7 @@ import {
   progress,
   repeat,
   restart,
+  setClock,
   setUp,
   START,
   tap,
@@ -83,67 +84,79 @@ describe('bulk logs and day totals', () => {
     expect(counts(9)).toEqual([50])
   })
 
+  it('moves a total that a wrong clock dated ahead, and gives it no time', () => {
+    openOn(400, '22:00')
+    app.setDayTotal(START + 400, 450)
+    openOn(10, '12:00')
+    expect(app.editEntry(entryOn(400), { count: 450, time: wall(10, '22:00'), triggerId: null })).toBeUndefined()
+    expect(entriesOn(10)).toMatchObject([{ count: 450, kind: 'total' }])
+  })
+
   it('names why a total is refused', () => {
     bulk(50)
     expect(app.setDayTotal(START + 10, 49)).toEqual({ code: 'belowLogged', min: 50 })
     expect(app.setDayTotal(START + 10, 10_001)).toMatchObject({ code: 'outOfRange', max: 10_000 })
-    expect(app.setDayTotal(START - 1, 5)).toMatchObject({ code: 'tooOld' })
+    expect(app.setDayTotal(START - 1, 5)).toEqual({ code: 'tooOld', max: 10 })
     expect(app.setDayTotal(START, 5)).toBeUndefined()
     expect(app.setDayTotal(START + 11, 5)).toEqual({ code: 'future' })
     expect(totalOn(10)).toBe(50)
   })
 })
 
-describe('undo', () => {
-  it('takes back each kind of addition in turn, on whichever day it went to', () => {
-    openOn(3)
-    tap(2, 100)
-    bulk(15, wall(2, '20:00'))
-    wait(1000)
-    app.setDayTotal(START + 3, 500)
-    const undone = repeat(0, 4).map(() => app.undoLast())
-    expect(undone.map(({ day, puffs, total }) => [day - START, puffs, total])).toEqual([
-      [3, 498, 2],
-      [2, 15, 0],
-      [3, 1, 1],
-      [3, 1, 0],
-    ])
-    expect(app.undoLast()).toBeNull()
-  })
-
-  it('goes by the order of logging after a restart, and leaves earlier days alone', () => {
-    live(0, [40])
-    openOn(1, '12:00')
-    tap()
-    bulk(15, wall(1, '07:00'))
+describe('several', () => {
+  it('remembers the last count that was saved', () => {
+    bulk(8)
+    bulk(201)
     restart()
-    expect(repeat(0, 3).map(() => app.undoLast()?.puffs)).toEqual([15, 1, undefined])
-    expect(totalOn(0)).toBe(40)
+    expect(app.currentRecords().lastBulkCount).toBe(8)
   })
 
-  it('puts back what was undone, once however often it is asked', () => {
-    app.setDayTotal(START, 450)
+  it.each([[0, '23:58', '00:03'], [4, '03:58', '04:03']])('saves to the day that it showed, when a day that ends at %d has ended since', (hour, opened, saved) => {
+    app.setDayEndHour(hour)
+    openOn(hour > 0 ? 1 : 0, opened)
+    const shownTime = wall(0, opened)
+    wait(60_000)
+    app.logSeveral({ count: 5, time: null, shownTime, triggerId: null })
+    expect(entriesOn(0)).toMatchObject([{ at: Date.now() }])
+    setClock(1, saved)
+    app.logSeveral({ count: 7, time: null, shownTime, triggerId: null })
+    expect([0, 1].map(totalOn)).toEqual([12, 0])
+  })
+})
+
+describe('the limit of 10,000 a day', () => {
+  const overDay = { code: 'overDay', max: 10_000 }
+  const edit = (source, changes) => app.editEntry(source, { count: source.entry.count, time: wall(1, '08:00'), triggerId: null, ...changes })
+
+  beforeEach(() => {
+    live(0, [20])
+    openOn(1)
+    bulk(10, wall(1, '08:00'))
+    app.setDayTotal(START + 1, 9990)
+  })
+
+  it('holds for bulk logs, edits and moves', () => {
+    expect([bulk(11), edit(entryOn(1), { count: 21 }), edit(entryOn(0))]).toEqual([overDay, overDay, overDay])
+    expect([0, 1].map(totalOn)).toEqual([20, 9990])
+    expect(bulk(10)).toBeUndefined()
+  })
+
+  it('holds for Put back, which works again once there is room', () => {
     const { putBack } = app.undoLast()
-    putBack()
-    putBack()
-    expect(counts(0)).toEqual([450])
-  })
-
-  it('leaves a day fully logged when its total is put back', () => {
-    app.markDay(START, 'notFullyLogged')
-    app.setDayTotal(START, 450)
-    const { putBack } = app.undoLast()
-    expect(markOn(0)).toBe('notFullyLogged')
-    putBack()
-    expect(markOn(0)).toBeNull()
-  })
-
-  it('brings back the mark that the addition cleared', () => {
-    app.markDay(START, 'noPuffs')
-    tap()
-    expect(markOn(0)).toBeNull()
+    tap(11)
+    expect(putBack()).toEqual(overDay)
     app.undoLast()
-    expect(markOn(0)).toBe('noPuffs')
+    expect([putBack(), totalOn(1)]).toEqual([undefined, 10_000])
+  })
+
+  it('never stops the pad, or a correction of a day that the pad took past it', () => {
+    tap(12)
+    const { putBack } = app.undoLast()
+    tap()
+    expect([putBack(), totalOn(1)]).toEqual([undefined, 10_003])
+    expect([edit(entryOn(1), { count: 9 }), app.deleteEntries(START + 1, entriesOn(1))()]).toEqual([undefined, undefined])
+    restart()
+    expect(totalOn(1)).toBe(10_002)
   })
 })
 

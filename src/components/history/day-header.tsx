@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   open: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  pinned: { paddingHorizontal: 2 * SPACE.lg, paddingVertical: SPACE.sm, rowGap: 0, borderBottomWidth: 1 },
   buttons: { marginRight: -SPACE.md },
 })
 
@@ -36,6 +37,19 @@ function describe({ stat: { total, state }, mark, budget }: DayRow, t: TFunction
   const figures
     = budget === null ? [t('common.puffs', { count: total }), t('day.outsidePlan')] : [t('day.ofBudget', { total, budget })]
   return [...figures, ...notes].join(' · ')
+}
+
+/** Says which day the rows in view belong to. A screen reader has met the header itself. */
+export function PinnedDayHeader({ row }: { row: DayRow }): ReactNode {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const dayName = useDayName()
+  return (
+    <Row testID="history-pinned-day" aria-hidden wrap spread style={[styles.pinned, { backgroundColor: colors.page, borderColor: colors.border }]}>
+      <Copy type="label" maxScale={1.5}>{dayName(row.day)}</Copy>
+      <Copy type="small" tone="soft" maxScale={1.5}>{describe(row, t)}</Copy>
+    </Row>
+  )
 }
 
 export function DayHeader({ row, onFold }: { row: DayRow, onFold: () => void }): ReactNode {
@@ -62,7 +76,7 @@ export function DayHeader({ row, onFold }: { row: DayRow, onFold: () => void }):
         <IconButton
           plain
           icon={Pencil}
-          label={`${t('today.wholeDay')}: ${day}`}
+          label={`${t('day.edit')}: ${day}`}
           onPress={() => openSheet(<DaySheet day={row.day} />)}
         />
         {total > 0 && (

@@ -6,7 +6,7 @@ import { CheckRow } from '@/components/ui/check-row'
 import { List } from '@/components/ui/list'
 import { Sheet } from '@/components/ui/sheet'
 import { DAY_MARKS, markOf } from '@/domain/day-log'
-import { earliestLoggableDay } from '@/domain/entry-rules'
+import { checkDayToState } from '@/domain/entry-rules'
 import { useDayName } from '@/hooks/use-day-name'
 import { useTrackerPart } from '@/hooks/use-tracker'
 import { markDay } from '@/stores/log-actions'
@@ -16,7 +16,7 @@ import { DayTotalSheet } from './day-total-sheet'
 export function DaySheet({ day }: { day: Day }): ReactNode {
   const { t } = useTranslation()
   const dayName = useDayName()
-  const today = useTrackerPart(tracker => tracker.today)
+  const takesTotal = useTrackerPart(tracker => !checkDayToState(tracker, day).problem)
   const log = useTrackerPart(tracker => tracker.logOn(day))
   const marks = DAY_MARKS.filter(mark => mark !== 'noPuffs' || log.entries.length === 0)
 
@@ -33,7 +33,7 @@ export function DaySheet({ day }: { day: Day }): ReactNode {
           />
         ))}
       </List>
-      {day >= earliestLoggableDay(today) && day <= today && (
+      {takesTotal && (
         <Button label={t('day.totalTitle')} onPress={() => openSheet(<DayTotalSheet day={day} />)} />
       )}
     </Sheet>

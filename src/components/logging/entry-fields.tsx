@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react'
+import type { ComponentProps, ReactNode } from 'react'
 import type { Checked } from '@/domain/checked'
 import type { Day, DayTime } from '@/domain/day'
 import type { FieldBinding } from '@/hooks/use-typed-form'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import { ScrollView } from 'react-native-gesture-handler'
@@ -11,6 +12,10 @@ import { Copy } from '@/components/ui/copy'
 import { Column, Row } from '@/components/ui/layout'
 import { Picker } from '@/components/ui/picker'
 import { TextField } from '@/components/ui/text-field'
+import { wallTimeDuring } from '@/domain/day'
+import { useFormat } from '@/hooks/use-language'
+import { useOfferedTriggers } from '@/hooks/use-offered-triggers'
+import { useTrackerPart } from '@/hooks/use-tracker'
 
 const QUICK_AMOUNTS = [5, 10, 20, 50, 100]
 /** Below this height the chips take one row, so that Save stays in view. */
@@ -46,11 +51,15 @@ export function CountField({ field, count, testID }: CountFieldProps): ReactNode
 interface WhenFieldProps {
   value: DayTime
   days: { min: Day, max: Day }
+  isDateOnly?: boolean
   onChange: (value: DayTime) => void
 }
 
-export function WhenField({ days, ...picker }: WhenFieldProps): ReactNode {
+export function WhenField({ days, isDateOnly, ...picker }: WhenFieldProps): ReactNode {
   const { t } = useTranslation()
+  const format = useFormat()
+  const { day } = picker.value
+  const isNextDate = useTrackerPart(({ profile }) => wallTimeDuring(picker.value, profile.dayEnd).date > day)
   return (
     <Column gap="sm">
       <Copy type="smallLabel" tone="soft">
@@ -58,20 +67,24 @@ export function WhenField({ days, ...picker }: WhenFieldProps): ReactNode {
       </Copy>
       <Row wrap>
         <Picker mode="date" label={t('common.date')} days={days} {...picker} />
-        <Picker mode="time" label={t('common.time')} {...picker} />
+        {!isDateOnly && <Picker mode="time" label={t('common.time')} {...picker} />}
       </Row>
+      {isNextDate && !isDateOnly && <Copy type="small" tone="soft">{t('bulk.afterMidnight', { day: format.dayAndDate(day) })}</Copy>}
     </Column>
   )
 }
 
-export function TriggerField(choice: Parameters<typeof TriggerChoice>[0]): ReactNode {
+export function TriggerField({ label, ...choice }: ComponentProps<typeof TriggerChoice> & { label?: string }): ReactNode {
   const { t } = useTranslation()
   const isShort = useWindowDimensions().height < SHORT_SCREEN
+  const [first] = useState(choice.value)
+  if (useOfferedTriggers(first).length === 0)
+    return null
   const chips = <TriggerChoice {...choice} />
   return (
     <Column gap="sm">
       <Copy type="smallLabel" tone="soft">
-        {t('bulk.trigger')}
+        {label ?? t('bulk.trigger')}
       </Copy>
       {isShort
         ? (

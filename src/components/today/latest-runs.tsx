@@ -1,53 +1,36 @@
 import type { ReactNode } from 'react'
+import type { Day } from '@/domain/day'
 import type { Run } from '@/domain/runs'
 import Tag from 'lucide-react-native/icons/tag'
-import { memo, useState } from 'react'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { TriggerChoice } from '@/components/triggers/trigger-choice'
-import { triggerIcon } from '@/components/triggers/trigger-icon'
+import { RunSheet } from '@/components/logging/run-sheet'
 import { List, ListRow } from '@/components/ui/list'
-import { Sheet } from '@/components/ui/sheet'
 import { wallTimeOf } from '@/domain/day'
 import { puffsIn } from '@/domain/day-log'
-import { latestRuns, triggersIn } from '@/domain/runs'
+import { latestRuns } from '@/domain/runs'
 import { useFormat } from '@/hooks/use-language'
+import { useOfferedTriggers } from '@/hooks/use-offered-triggers'
+import { useTagSummary } from '@/hooks/use-tag-summary'
 import { useTrackerPart } from '@/hooks/use-tracker'
-import { useTriggerName } from '@/hooks/use-trigger-name'
-import { closeSheet, openSheet } from '@/stores/sheet-store'
-import { tag } from '@/stores/tag-actions'
+import { openSheet } from '@/stores/sheet-store'
 
 const RUNS_SHOWN = 5
 
-function RunSheet({ run, title }: { run: Run, title: string }): ReactNode {
-  const [day] = useState(useTrackerPart(tracker => tracker.today))
-  const [first = null, ...others] = triggersIn(run)
-  const choose = (triggerId: string | null): void => {
-    tag(day, run, triggerId)
-    closeSheet()
-  }
-  return (
-    <Sheet title={title}>
-      <TriggerChoice value={others.length === 0 ? first : null} onChange={choose} />
-    </Sheet>
-  )
-}
-
 // Entries are immutable, so a tap draws only the run that it joins.
 const RunRow = memo(
-  ({ run }: { run: Run }): ReactNode => {
+  ({ day, run }: { day: Day, run: Run }): ReactNode => {
     const { t } = useTranslation()
     const format = useFormat()
-    const nameOf = useTriggerName()
-    const label = `${format.time(wallTimeOf(run[0]).minute)} · ${t('common.puffs', { count: puffsIn(run) })}`
-    const [triggerId, ...others] = triggersIn(run).filter(id => id !== null)
-    const tagText = triggerId ? nameOf(triggerId) : t('today.addTag')
+    const summary = useTagSummary()(run)
+    const offersTag = useOfferedTriggers().length > 0 && summary === null
     return (
       <ListRow
         testID="run"
-        label={label}
-        value={others.length > 0 ? t('today.mixedTags') : tagText}
-        endIcon={triggerId ? triggerIcon(triggerId) : Tag}
-        onPress={() => openSheet(<RunSheet run={run} title={label} />)}
+        label={`${format.time(wallTimeOf(run[0]).minute)} · ${t('common.puffs', { count: puffsIn(run) })}`}
+        value={offersTag ? t('run.tag') : (summary ?? undefined)}
+        endIcon={offersTag ? Tag : undefined}
+        onPress={() => openSheet(<RunSheet day={day} run={run} />)}
       />
     )
   },
@@ -57,15 +40,16 @@ const RunRow = memo(
 
 export function LatestRuns(): ReactNode {
   const { t } = useTranslation()
+  const today = useTrackerPart(tracker => tracker.today)
   const runs = latestRuns(
     useTrackerPart(tracker => tracker.todayLog.entries),
     RUNS_SHOWN,
   )
   return (
     runs.length > 0 && (
-      <List title={t('today.runs')}>
+      <List title={t('run.latest')}>
         {runs.map(run => (
-          <RunRow key={run[0].id} run={run} />
+          <RunRow key={run[0].id} day={today} run={run} />
         ))}
       </List>
     )

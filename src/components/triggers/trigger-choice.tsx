@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react'
+import { useState } from 'react'
 import { Chip } from '@/components/ui/chip'
 import { Row } from '@/components/ui/layout'
-import { useRecord } from '@/hooks/use-record'
+import { useOfferedTriggers } from '@/hooks/use-offered-triggers'
 import { useTriggerName } from '@/hooks/use-trigger-name'
 import { triggerIcon } from './trigger-icon'
 
-/** The chosen trigger stays on offer even if it has been archived. */
+/** The trigger that it opened with stays on offer even if it has been archived. */
 export function TriggerChoice({ value, onChange }: { value: string | null, onChange: (id: string | null) => void }): ReactNode {
   const nameOf = useTriggerName()
-  const triggers = useRecord('triggers').filter(({ id, archived }) => !archived || id === value)
+  const [first] = useState(value)
   return (
     <Row wrap>
-      {triggers.map(({ id }) => (
+      {useOfferedTriggers(first).map(id => (
         <Chip
           key={id}
           testID={`trigger-${id}`}

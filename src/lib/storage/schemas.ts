@@ -86,7 +86,7 @@ export const digest = z.object({
   lastPuffAt: z.nullable(instant),
 })
 
-export const counter = z.nullable(z.object({ reading: count, at: instant, day }))
+export const counter = z.nullable(z.object({ reading: count, at: instant, day, untimed: count, startedAt: instant }))
 export const pressIds = z.array(z.string())
 export const instantOrNever = z.nullable(instant)
 export const preferences = z.object({ language: z.nullable(z.enum(LANGUAGES)), theme: z.enum(THEME_CHOICES) })

@@ -1,0 +1,158 @@
+import type { ReactNode } from 'react'
+import type { Problem } from '@/domain/checked'
+import type { CounterReading, ReadingInput, ReadingMeaning, TakenReading } from '@/domain/counter'
+import type { Day } from '@/domain/day'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { CheckRow } from '@/components/ui/check-row'
+import { Copy } from '@/components/ui/copy'
+import { FormSheet } from '@/components/ui/form-sheet'
+import { Column } from '@/components/ui/layout'
+import { List } from '@/components/ui/list'
+import { Segments } from '@/components/ui/segments'
+import { TextField } from '@/components/ui/text-field'
+import { canCountFrom, likelyLastDay, looksMistyped, takeReading } from '@/domain/counter'
+import { addDays } from '@/domain/day'
+import { COUNTER_READING } from '@/domain/limits'
+import { parseWhole } from '@/domain/typed-input'
+import { useDayName } from '@/hooks/use-day-name'
+import { useRecord } from '@/hooks/use-record'
+import { useTrackerPart } from '@/hooks/use-tracker'
+import { useTypedForm } from '@/hooks/use-typed-form'
+import { clock } from '@/lib/clock'
+import { logReading } from '@/stores/log-actions'
+import { showToast } from '@/stores/toast-store'
+
+const LOWER_ANSWERS = ['newDevice', 'start'] as const
+const TYPING_PAUSE_MS = 700
+
+function useDaysText(): (taken: TakenReading) => string {
+  const dayName = useDayName()
+  return ({ logs }) => [...new Set([logs[0]![0], logs.at(-1)![0]])].map(dayName).join(' – ')
+}
+
+function Outcome({ taken }: { taken: TakenReading }): ReactNode {
+  const { t } = useTranslation()
+  const daysText = useDaysText()
+  const isUnusual = useTrackerPart(tracker => looksMistyped(tracker, taken))
+  const { rise, loggedSince, added, logs } = taken
+  return (
+    <Column testID="counter-outcome" aria-live="polite" gap="xs">
+      <Copy type="label">{added > 0 ? t('counter.adds', { count: added, day: daysText(taken) }) : t('counter.addsNothing')}</Copy>
+      {isUnusual && <Copy type="small" tone="accent">{t('counter.unusual')}</Copy>}
+      {loggedSince > 0 && <Copy type="small" tone="soft">{t('counter.less', { rise, logged: loggedSince })}</Copy>}
+      {logs.length > 1 && <Copy type="small" tone="soft">{t('counter.spread', { days: logs.length })}</Copy>}
+    </Column>
+  )
+}
+
+interface MeaningProps {
+  reading: number
+  isLower: boolean
+  value: ReadingMeaning | undefined
+  onChange: (meaning: ReadingMeaning) => void
+}
+
+function MeaningChoice({ reading, isLower, value, onChange }: MeaningProps): ReactNode {
+  const { t } = useTranslation()
+  // Every reading is lower than the last while its first digits are typed.
+  const [pausedAt, setPausedAt] = useState<number>()
+  useEffect(() => {
+    const timer = setTimeout(setPausedAt, TYPING_PAUSE_MS, reading)
+    return () => clearTimeout(timer)
+  }, [reading])
+
+  if (!isLower) {
+    return (
+      <List>
+        <CheckRow label={t('counter.start')} checked={value === 'start'} onPress={() => onChange(value === 'start' ? 'rise' : 'start')} />
+      </List>
+    )
+  }
+  return (pausedAt === reading || value !== undefined) && (
+    <Column role="radiogroup" aria-label={t('counter.lower')} gap="sm">
+      <Copy type="small" aria-live="polite">{t('counter.lower')}</Copy>
+      <List>
+        {LOWER_ANSWERS.map(answer => (
+          <CheckRow key={answer} role="radio" label={t(`counter.${answer}`)} detail={t(`counter.${answer}Detail`)} checked={value === answer} onPress={() => onChange(answer)} />
+        ))}
+      </List>
+    </Column>
+  )
+}
+
+function useReadingSave(): (input: ReadingInput, taken: TakenReading) => Problem | undefined {
+  const { t } = useTranslation()
+  const daysText = useDaysText()
+  return (input, taken) => {
+    const problem = logReading(input)
+    if (!problem)
+      showToast({ text: taken.added > 0 ? t('bulk.saved', { count: taken.added, day: daysText(taken) }) : t('counter.saved', { reading: input.reading }) })
+    return problem
+  }
+}
+
+function FirstReading({ isRestart }: { isRestart: boolean }): ReactNode {
+  const { t } = useTranslation()
+  const today = useTrackerPart(tracker => tracker.today)
+  const form = useTypedForm({ reading: '' })
+  const { value, problem } = parseWhole(form.texts.reading, COUNTER_READING)
+  const save = (reading: number): Problem | undefined => {
+    showToast({ text: t('counter.saved', { reading }) })
+    return logReading({ reading, meaning: 'start', through: today })
+  }
+  return (
+    <FormSheet title={t('counter.title')} isDirty={form.isDirty} value={value} onSave={save}>
+      <TextField testID="counter-input" large label={t('counter.label')} hint={t(isRestart ? 'counter.tooOld' : 'counter.first')} problem={problem} {...form.field('reading')} />
+    </FormSheet>
+  )
+}
+
+/** Undefined while a lower reading waits for its answer. A typo that was put right takes that answer with it. */
+function meaningOf(answer: ReadingMeaning, isLower: boolean): ReadingMeaning | undefined {
+  if (isLower)
+    return answer === 'rise' ? undefined : answer
+  return answer === 'newDevice' ? 'rise' : answer
+}
+
+function NextReading({ last }: { last: CounterReading }): ReactNode {
+  const { t } = useTranslation()
+  const dayName = useDayName()
+  const save = useReadingSave()
+  const tracker = useTrackerPart(whole => whole)
+  const [opened] = useState(() => ({ clock: clock(), today: tracker.today }))
+  const [through, setThrough] = useState(() => likelyLastDay(tracker, last, opened.clock.now))
+  const [answer, setAnswer] = useState<ReadingMeaning>('rise')
+  const form = useTypedForm({ reading: '' })
+  const { value: reading, problem } = parseWhole(form.texts.reading, COUNTER_READING)
+  const isLower = reading !== undefined && reading < last.reading
+  const meaning = meaningOf(answer, isLower)
+  const input = reading === undefined ? undefined : meaning && { reading, meaning, through }
+  const { value: taken, problem: refusal } = input ? takeReading(tracker, last, input, opened.clock) : { value: undefined, problem }
+  const days: Day[] = [addDays(opened.today, -1), opened.today]
+
+  return (
+    <FormSheet title={t('counter.title')} isDirty={form.isDirty} value={taken && input} onSave={value => save(value, taken!)}>
+      <TextField
+        testID="counter-input"
+        large
+        label={t('counter.label')}
+        hint={t('counter.last', { reading: last.reading, day: dayName(last.day) })}
+        problem={refusal}
+        {...form.field('reading')}
+      />
+      {last.day < opened.today && (
+        <Segments label={t('counter.through')} options={days} value={through} nameOf={dayName} onChange={setThrough} />
+      )}
+      {reading !== undefined && <MeaningChoice reading={reading} isLower={isLower} value={meaning} onChange={setAnswer} />}
+      {taken && <Outcome taken={taken} />}
+    </FormSheet>
+  )
+}
+
+export function CounterSheet(): ReactNode {
+  const today = useTrackerPart(tracker => tracker.today)
+  const [last] = useState(useRecord('counter'))
+  const isRestart = last !== null
+  return canCountFrom(last, today) ? <NextReading last={last} /> : <FirstReading isRestart={isRestart} />
+}
