@@ -26,28 +26,32 @@ test('a day can be marked and cleared', async ({ app, page }) => {
   await app.openOnDay(2, '/history')
   const yesterday = app.id('history-day').filter({ hasText: 'Yesterday' })
   for (const shown of [/50 of 200 · Not fully logged$/, /50 of 200$/]) {
-    await app.button('Day total and marks: Yesterday').click()
+    await app.button('Edit the whole day: Yesterday').click()
     await page.getByRole('checkbox', { name: 'Not fully logged' }).click()
     await page.keyboard.press('Escape')
     await expect(yesterday).toHaveText(shown)
   }
 })
 
-test('a day of 1500 entries mounts few rows, and older days are a fold or a jump away', async ({ app, page }) => {
+test('a day of 1500 entries mounts few rows, keeps its name in view, and is a fold or a jump from older days', async ({ app, page }) => {
   await app.launchDemo(20, 1500, '/history')
+  await expect(app.id('history-pinned-day')).toHaveCount(0)
+  await app.id('history-run').first().click()
   await expect(app.id('history-entry').first()).toBeVisible()
   await page.mouse.move(200, 400)
   await page.mouse.wheel(0, 20_000)
   await expect(app.id('history-day').first()).not.toBeInViewport()
+  await expect(app.id('history-pinned-day')).toHaveText(/^Yesterday1500 of/)
+  await expect(app.id('history-pinned-day')).toBeInViewport({ ratio: 1 })
   expect(await app.id('history-entry').count()).toBeLessThan(100)
 
   const { startDay } = await app.stored('profile')
   await app.button('Go to a date').click()
   await app.sheet.getByLabel('Date').fill(new Date((startDay + 1) * 86_400_000).toISOString().slice(0, 10))
   await app.save()
-  await expect(app.id('history-day')).toHaveText([/1500 of 1500/])
-  await app.button('Hide entries').click()
-  await expect(app.id('history-day')).toHaveCount(2)
+  await expect(app.id('history-day')).toHaveText([/1500 of 1500/, /1500 of 1500/])
+  await app.button('Hide entries').first().click()
+  await expect(app.id('history-run')).toHaveCount(1)
   await app.button('Back to the latest days').click()
   await expect(app.id('history-day').first()).toContainText('Today')
 })

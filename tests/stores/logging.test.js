@@ -222,7 +222,7 @@ describe('tags', () => {
 
   it('keep an own trigger through renaming and archiving, and export it by name', async () => {
     app.addTrigger('Driving')
-    const { id } = app.currentRecords().triggers.at(-1)
+    const { id } = app.currentRecords().triggers.find(({ name }) => name === 'Driving')
     bulk(3, null, id)
     app.changeTrigger(id, { name: 'Car', archived: true })
     live(1, [7])

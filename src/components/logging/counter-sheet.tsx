@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react'
 import type { Problem } from '@/domain/checked'
 import type { CounterReading, ReadingInput, ReadingMeaning, TakenReading } from '@/domain/counter'
-import type { Day } from '@/domain/day'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { CheckRow } from '@/components/ui/check-row'
@@ -12,14 +11,15 @@ import { List } from '@/components/ui/list'
 import { Segments } from '@/components/ui/segments'
 import { TextField } from '@/components/ui/text-field'
 import { canCountFrom, likelyLastDay, looksMistyped, takeReading } from '@/domain/counter'
-import { addDays } from '@/domain/day'
+import { addDays, MINUTE_MS } from '@/domain/day'
 import { COUNTER_READING } from '@/domain/limits'
 import { parseWhole } from '@/domain/typed-input'
 import { useDayName } from '@/hooks/use-day-name'
+import { useNow } from '@/hooks/use-now'
 import { useRecord } from '@/hooks/use-record'
 import { useTrackerPart } from '@/hooks/use-tracker'
 import { useTypedForm } from '@/hooks/use-typed-form'
-import { clock } from '@/lib/clock'
+import { offsetAt } from '@/lib/clock'
 import { logReading } from '@/stores/log-actions'
 import { showToast } from '@/stores/toast-store'
 
@@ -120,16 +120,17 @@ function NextReading({ last }: { last: CounterReading }): ReactNode {
   const dayName = useDayName()
   const save = useReadingSave()
   const tracker = useTrackerPart(whole => whole)
-  const [opened] = useState(() => ({ clock: clock(), today: tracker.today }))
-  const [through, setThrough] = useState(() => likelyLastDay(tracker, last, opened.clock.now))
+  const { today } = tracker
+  const at = useNow(MINUTE_MS)
+  const now = { at, offset: offsetAt(at) }
+  const [through, setThrough] = useState(() => likelyLastDay(tracker, last, now))
   const [answer, setAnswer] = useState<ReadingMeaning>('rise')
   const form = useTypedForm({ reading: '' })
   const { value: reading, problem } = parseWhole(form.texts.reading, COUNTER_READING)
   const isLower = reading !== undefined && reading < last.reading
   const meaning = meaningOf(answer, isLower)
   const input = reading === undefined ? undefined : meaning && { reading, meaning, through }
-  const { value: taken, problem: refusal } = input ? takeReading(tracker, last, input, opened.clock) : { value: undefined, problem }
-  const days: Day[] = [addDays(opened.today, -1), opened.today]
+  const { value: taken, problem: refusal } = input ? takeReading(tracker, last, input, { now, offsetAt }) : { value: undefined, problem }
 
   return (
     <FormSheet title={t('counter.title')} isDirty={form.isDirty} value={taken && input} onSave={value => save(value, taken!)}>
@@ -141,8 +142,11 @@ function NextReading({ last }: { last: CounterReading }): ReactNode {
         problem={refusal}
         {...form.field('reading')}
       />
-      {last.day < opened.today && (
-        <Segments label={t('counter.through')} options={days} value={through} nameOf={dayName} onChange={setThrough} />
+      {last.day < today && (
+        <Column gap="sm">
+          <Copy type="smallLabel" tone="soft">{t('counter.through')}</Copy>
+          <Segments label={t('counter.through')} options={[addDays(today, -1), today]} value={through} nameOf={dayName} onChange={setThrough} />
+        </Column>
       )}
       {reading !== undefined && <MeaningChoice reading={reading} isLower={isLower} value={meaning} onChange={setAnswer} />}
       {taken && <Outcome taken={taken} />}

@@ -118,7 +118,7 @@ class App {
 
   async setTotal(total) {
     await this.id('open-bulk').click()
-    await this.button('Set a whole day’s total instead').click()
+    await this.id('open-day-total').click()
     await this.id('total-input').fill(String(total))
     await this.save()
   }
