@@ -13,6 +13,7 @@ import { Column, Row } from '@/components/ui/layout'
 import { Picker } from '@/components/ui/picker'
 import { TextField } from '@/components/ui/text-field'
 import { wallTimeDuring } from '@/domain/day'
+import { useIntention } from '@/hooks/use-intention'
 import { useFormat } from '@/hooks/use-language'
 import { useOfferedTriggers } from '@/hooks/use-offered-triggers'
 import { useTrackerPart } from '@/hooks/use-tracker'
@@ -78,6 +79,7 @@ export function TriggerField({ label, ...choice }: ComponentProps<typeof Trigger
   const { t } = useTranslation()
   const isShort = useWindowDimensions().height < SHORT_SCREEN
   const [first] = useState(choice.value)
+  const intention = useIntention()(choice.value === first ? null : choice.value)
   if (useOfferedTriggers(first).length === 0)
     return null
   const chips = <TriggerChoice {...choice} />
@@ -95,6 +97,7 @@ export function TriggerField({ label, ...choice }: ComponentProps<typeof Trigger
         : (
             chips
           )}
+      {intention !== null && <Copy type="small" tone="soft" aria-live="polite">{intention}</Copy>}
     </Column>
   )
 }

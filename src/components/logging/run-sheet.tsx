@@ -12,11 +12,13 @@ import { wallTimeOf } from '@/domain/day'
 import { puffsIn } from '@/domain/day-log'
 import { triggersIn } from '@/domain/runs'
 import { useDeleteEntries } from '@/hooks/use-delete-entries'
+import { useIntention } from '@/hooks/use-intention'
 import { useFormat } from '@/hooks/use-language'
 import { useTagSummary } from '@/hooks/use-tag-summary'
 import { announce } from '@/lib/screen-reader'
 import { closeSheet } from '@/stores/sheet-store'
 import { tag } from '@/stores/tag-actions'
+import { showToast } from '@/stores/toast-store'
 import { TriggerField } from './entry-fields'
 
 function ReplaceQuestion({ run, onTag }: { run: Run, onTag: (entries: Entry[]) => void }): ReactNode {
@@ -39,6 +41,7 @@ export function RunSheet({ day, run }: { day: Day, run: Run }): ReactNode {
   const format = useFormat()
   const summary = useTagSummary()(run)
   const remove = useDeleteEntries()
+  const intentionOf = useIntention()
   const tags = triggersIn(run)
   const isMixed = tags.length > 1
   const [asked, setAsked] = useState<string | null>(null)
@@ -47,6 +50,9 @@ export function RunSheet({ day, run }: { day: Day, run: Run }): ReactNode {
   const apply = (entries: Entry[], triggerId: string | null): void => {
     tag(day, entries, triggerId)
     closeSheet()
+    const intention = intentionOf(triggerId)
+    if (intention !== null)
+      showToast({ text: intention })
   }
   // A tag that the whole run shares shows on its chip. Any other is replaced only when the user says so.
   const choose = (triggerId: string | null): void =>

@@ -11,7 +11,6 @@ export async function counter({ app, texts, look }) {
   await app.id('open-counter').click()
   await app.id('counter-input').fill('1000')
   await app.save()
-  await app.openOnDay(4)
   await app.button(texts.counter.title).click()
   await app.id('counter-input').fill('450')
   await app.sheet.getByRole('radio', { name: texts.counter.newDevice }).click()
