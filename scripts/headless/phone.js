@@ -3,19 +3,18 @@ import { plugin } from 'bun'
 
 const realNow = Date.now
 const values = new Map()
-let storeId
-
-const mmkv = {
-  getString: key => values.get(key),
-  set: (key, text) => void values.set(key, text),
-  remove: key => values.delete(key),
-  getAllKeys: () => [...values.keys()],
-  clearAll: () => values.clear(),
-}
+const STORE_ID = 'vape-tracker'
 
 function createMMKV({ id }) {
-  storeId = id
-  return mmkv
+  // Any other store is empty but during a restore.
+  const map = id === STORE_ID ? values : new Map()
+  return {
+    getString: key => map.get(key),
+    set: (key, text) => void map.set(key, text),
+    remove: key => map.delete(key),
+    getAllKeys: () => [...map.keys()],
+    clearAll: () => map.clear(),
+  }
 }
 
 const calendars = [{ timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone, uses24hourClock: true }]
@@ -40,5 +39,5 @@ export const phone = {
     entries.forEach((text, key) => values.set(key, text))
   },
   /** The store as MMKV lays it out in a browser. */
-  asLocalStorage: () => Object.fromEntries([...values].map(([key, text]) => [`${storeId}\\${key}`, text])),
+  asLocalStorage: () => Object.fromEntries([...values].map(([key, text]) => [`${STORE_ID}\\${key}`, text])),
 }

@@ -9,6 +9,8 @@ export const TERMS = { baseline: 200, goal: 0, pacePct: 10, holdEvery: 4 }
 /** 0.25 a puff. */
 export const POD = { unitPrice: '5', puffsPerUnit: 20 }
 
+const PAGE_BYTES = 16_384
+
 const STORES = [
   'lifecycle',
   'tracker-store',
@@ -29,6 +31,11 @@ const STORES = [
 /** What outlives the app. `reads` and `writes` list the keys touched, and `isFailing` picks the writes that fail. */
 export const phone = {
   values: new Map(),
+  /** The second store, which only a restore fills. */
+  spare: new Map(),
+  /** The text in each store's file, which holds more than its values. */
+  files: { values: { text: '', end: 0 }, spare: { text: '', end: 0 } },
+  keepsFiles: false,
   capacity: Infinity,
   zone: 'UTC',
   decimalSeparator: '.',
@@ -51,33 +58,49 @@ function change(key, run) {
 }
 
 export function storedBytes() {
-  return [...phone.values].reduce((sum, [key, text]) => sum + key.length + text.length, 0)
+  return [...phone.values, ...phone.spare].reduce((sum, [key, text]) => sum + key.length + text.length, 0)
 }
 
-function hasRoomFor(key, text) {
-  const old = phone.values.get(key)
+function hasRoomFor(key, text, old) {
   return phone.capacity === Infinity || storedBytes() + text.length + (old === undefined ? key.length : -old.length) <= phone.capacity
 }
 
-const mmkv = {
-  getString(key) {
-    phone.reads.push(key)
-    return phone.values.get(key)
-  },
-  getAllKeys() {
-    phone.reads.push('*')
-    return [...phone.values.keys()]
-  },
-  set(key, text) {
-    if (!hasRoomFor(key, text) || !change(key, () => phone.values.set(key, text)))
-      throw new Error('The disk is full')
-  },
-  // As in MMKV, a removal that fails only returns false.
-  remove: key => phone.values.has(key) && change(key, () => phone.values.delete(key)),
-  clearAll: () => phone.values.clear(),
+/** MMKV appends each write to its file. Clearing cuts the file to one page and starts again at the top, erasing nothing. */
+function writeToFile(store, text) {
+  const file = phone.files[store]
+  if (phone.keepsFiles)
+    phone.files[store] = { text: file.text.slice(0, file.end) + text + file.text.slice(file.end + text.length), end: file.end + text.length }
 }
 
-jest.doMock('react-native-mmkv', () => ({ createMMKV: () => mmkv }))
+function mmkvOn(store) {
+  return {
+    getString(key) {
+      phone.reads.push(key)
+      return phone[store].get(key)
+    },
+    getAllKeys() {
+      phone.reads.push('*')
+      return [...phone[store].keys()]
+    },
+    set(key, text) {
+      const write = () => {
+        phone[store].set(key, text)
+        writeToFile(store, key + text)
+      }
+      if (!hasRoomFor(key, text, phone[store].get(key)) || !change(key, write))
+        throw new Error('The disk is full')
+    },
+    // As in MMKV, a removal that fails only returns false.
+    remove: key => phone[store].has(key) && change(key, () => phone[store].delete(key)),
+    clearAll() {
+      phone[store].clear()
+      phone.files[store] = { text: phone.files[store].text.slice(0, PAGE_BYTES), end: 0 }
+      phone.afterWrite()
+    },
+  }
+}
+
+jest.doMock('react-native-mmkv', () => ({ createMMKV: ({ id }) => mmkvOn(id === 'vape-tracker' ? 'values' : 'spare') }))
 jest.doMock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: phone.zone }],
   getLocales: () => [{ languageCode: 'en', currencyCode: 'USD', decimalSeparator: phone.decimalSeparator }],
@@ -89,9 +112,9 @@ for (const name of ['zod/mini', 'zustand', 'big.js', 'papaparse', 'currency-code
 }
 
 /** Stops the app, losing all that it held in memory, and launches it, on `values` if given. */
-export function restart(values) {
+export function restart(values, spare = []) {
   if (values)
-    phone.values = new Map(values)
+    Object.assign(phone, { values: new Map(values), spare: new Map(spare) })
   // Fresh timers, because clearing them would also reset the clock.
   jest.useFakeTimers({ now: Date.now() })
   jest.resetModules()
@@ -251,5 +274,5 @@ export function seeded(seed) {
 
 beforeEach(() => {
   jest.useFakeTimers()
-  Object.assign(phone, { capacity: Infinity, decimalSeparator: '.', reads: [], writes: [], isFailing: () => false, afterWrite() {} })
+  Object.assign(phone, { capacity: Infinity, keepsFiles: false, decimalSeparator: '.', reads: [], writes: [], isFailing: () => false, afterWrite() {} })
 })
