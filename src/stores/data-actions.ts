@@ -1,6 +1,6 @@
 import { isoDate } from '@/domain/day'
 import { now } from '@/lib/clock'
-import { deleteExportedFiles, shareCsv } from '@/lib/export-file'
+import { deleteExportedFiles, shareFile } from '@/lib/export-file'
 import { reminders } from '@/lib/reminders'
 import { wipeStore } from '@/lib/storage/store'
 import { buildCsv } from './csv-builder'
@@ -11,7 +11,7 @@ import { trackerAt } from './tracker-store'
 
 export async function exportCsv(triggerName: (id: string) => string, onProgress: (share: number) => void): Promise<void> {
   const tracker = trackerAt(now())
-  await shareCsv(`puffs-${isoDate(tracker.today)}.csv`, await buildCsv(tracker, triggerName, onProgress))
+  await shareFile(`puffs-${isoDate(tracker.today)}`, 'csv', await buildCsv(tracker, triggerName, onProgress))
 }
 
 /** A shared file may still be read after the share sheet closes, so it waits for the next launch. */

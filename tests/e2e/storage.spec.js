@@ -21,7 +21,7 @@ test('a failed write shows a notice, keeps the puff and is tried again', async (
 test('a damaged profile is set aside and reported, and the log still opens', async ({ app, page }) => {
   await app.onboard()
   await app.bulk(42)
-  await app.restore({ 'vape-tracker\\profile': '{"startDay":' })
+  await app.restore({ ...(await page.evaluate(() => ({ ...localStorage }))), 'vape-tracker\\profile': '{"startDay":' })
   await app.expectRing(42, 200)
   await expect(app.text('couldn’t be read')).toBeVisible()
   expect(await page.evaluate(() => localStorage.getItem('vape-tracker\\set-aside/profile/1'))).toBe('{"startDay":')

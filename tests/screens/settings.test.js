@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { BackHandler, Linking } from 'react-native'
 import { localBilling } from '@/lib/billing/local-billing'
-import { deleteExportedFiles, shareCsv } from '@/lib/export-file'
+import { deleteExportedFiles, shareFile } from '@/lib/export-file'
 import { i18n } from '@/lib/i18n'
 import { localReminders } from '@/lib/reminders/local-reminders'
 import { disk } from '@/lib/storage/disk'
@@ -118,7 +118,7 @@ describe('the paywall', () => {
 
 it('says so when an export cannot be shared', async () => {
   localBilling.completePurchase()
-  shareCsv.mockRejectedValueOnce(new Error('no space'))
+  shareFile.mockRejectedValueOnce(new Error('no space'))
   await openSetUpApp('/settings')
   await pressText('Export as CSV')
   expect(screen.getByText('That didn’t work. Please try again.')).toBeOnTheScreen()
@@ -133,6 +133,20 @@ it('deletes the data, cached premium, reminder and exported files', async () => 
   await press('delete-confirm')
   expect(screen.getByTestId('notice-accept')).toBeOnTheScreen()
   expect(disk.getAllKeys().sort()).toEqual(['format', 'preferences'])
+  expect(localReminders.scheduled()).toEqual([])
+  expect(deleteExportedFiles).toHaveBeenCalled()
+})
+
+it('cancels the reminder and removes exported files even when the wipe cannot write', async () => {
+  await openSetUpApp('/settings', { reminderTime: '08:30' })
+  deleteExportedFiles.mockClear()
+  standIn(require('@/lib/storage/disk'), 'scrubDisk', () => {
+    disk.clearAll()
+    throw new Error('The disk is full')
+  })
+  await pressText('Delete all data')
+  await press('delete-confirm')
+  expect(screen.getByText('That didn’t work. Please try again.')).toBeOnTheScreen()
   expect(localReminders.scheduled()).toEqual([])
   expect(deleteExportedFiles).toHaveBeenCalled()
 })

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { QuestionStep } from '@/components/onboarding/question-step'
 import { WelcomeStep } from '@/components/onboarding/welcome-step'
+import { SheetHost } from '@/components/shell/sheet-host'
 import { Button } from '@/components/ui/button'
 import { Intro } from '@/components/ui/intro'
 import { Row } from '@/components/ui/layout'
@@ -18,9 +19,11 @@ export default function Welcome(): ReactNode {
 
   if (step === 'notice') {
     return (
-      <Page header={header} footer={<Button testID="notice-accept" label={t('onboarding.accept')} onPress={next} />}>
-        <WelcomeStep />
-      </Page>
+      <SheetHost>
+        <Page header={header} footer={<Button testID="notice-accept" label={t('onboarding.accept')} onPress={next} />}>
+          <WelcomeStep />
+        </Page>
+      </SheetHost>
     )
   }
 

@@ -4,6 +4,7 @@ import Download from 'lucide-react-native/icons/download'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { BackupRows } from '@/components/backup/backup-rows'
 import { Button } from '@/components/ui/button'
 import { Copy } from '@/components/ui/copy'
 import { List, ListRow } from '@/components/ui/list'
@@ -40,6 +41,8 @@ export function DataSettings(): ReactNode {
   const nameOf = useTriggerName()
   const isPremium = useIsPremium()
   const [exported, setExported] = useState<number | null>(null)
+  const [isBackingUp, setIsBackingUp] = useState(false)
+  const isBusy = isBackingUp || exported !== null
 
   const startExport = async (): Promise<void> => {
     if (!isPremium)
@@ -52,17 +55,18 @@ export function DataSettings(): ReactNode {
   const idleText = isPremium ? undefined : t('common.premium')
   return (
     <List title={t('data.title')}>
+      <BackupRows isBusy={isBusy} onBusy={setIsBackingUp} />
       <ListRow
         icon={Download}
         label={t('data.export')}
         value={exported === null ? idleText : t('data.exporting', { share: format.percent(exported) })}
-        onPress={exported === null ? startExport : undefined}
+        onPress={isBusy ? undefined : startExport}
       />
       <ListRow
         icon={Trash}
         tone="danger"
         label={t('data.delete')}
-        onPress={exported === null ? () => openSheet(<DeleteSheet />) : undefined}
+        onPress={isBusy ? undefined : () => openSheet(<DeleteSheet />)}
       />
     </List>
   )
