@@ -17,7 +17,7 @@ import { RADIUS, SPACE } from '@/theme/metrics'
 import { usePromptContent } from './prompt-content'
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, borderRadius: RADIUS.card },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, borderRadius: RADIUS.card },
 })
 
 function PromptSheet({ prompt }: { prompt: Prompt }): ReactNode {
@@ -44,10 +44,16 @@ function PromptSheet({ prompt }: { prompt: Prompt }): ReactNode {
 /** A prompt where there is no room for its card: the title, which opens the rest. */
 export function PromptLine({ prompt }: { prompt: Prompt }): ReactNode {
   const colors = useColors()
-  const { title } = usePromptContent(prompt)
+  const { title, answers } = usePromptContent(prompt)
+  // This one only leads to a sheet of its own, and goes by itself at the day's end.
+  const shortcut = prompt.kind === 'setUpDay' ? answers[0] : undefined
+  const open = shortcut?.run ?? (() => openSheet(<PromptSheet prompt={prompt} />))
   return (
-    <Touch testID={`prompt-${prompt.kind}`} style={[styles.line, { backgroundColor: colors.accentFill }]} onPress={() => openSheet(<PromptSheet prompt={prompt} />)}>
-      <Copy type="smallLabel" maxScale={1.3}>{title}</Copy>
+    <Touch testID={`prompt-${prompt.kind}`} style={[styles.line, { backgroundColor: colors.accentFill }]} onPress={open}>
+      <Column fill>
+        <Copy type="smallLabel" maxScale={1.3}>{title}</Copy>
+        {shortcut && <Copy type="caption" tone="accent" maxScale={1.3}>{shortcut.label}</Copy>}
+      </Column>
       <Icon shape={ChevronRight} tone="accent" size={18} />
     </Touch>
   )
