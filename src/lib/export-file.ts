@@ -26,7 +26,7 @@ export async function shareFile(name: string, type: FileType, parts: string[], o
 export async function pickFile(): Promise<PickedFile | null> {
   const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' })
   // iOS hands over a copy. On Android it is the user's own file.
-  return file && { size: file.size, text: () => file.text(), release: Platform.OS === 'ios' ? () => file.delete() : undefined }
+  return file && { size: file.size, text: () => file.text(), release: Platform.OS === 'ios' ? async () => file.delete() : undefined }
 }
 
 export function deleteExportedFiles(): void {

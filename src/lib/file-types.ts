@@ -10,5 +10,5 @@ export interface PickedFile {
   size: number
   text: () => Promise<string>
   /** Deletes the app's own copy, where the phone made one. */
-  release?: () => void
+  release?: () => Promise<void>
 }

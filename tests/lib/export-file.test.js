@@ -62,7 +62,7 @@ it('reads a picked file of any type, and deletes it only where it is the app’s
   const picked = await pickFile()
   expect(pick).toHaveBeenCalledWith({ mimeTypes: '*/*' })
   expect([picked.size, await picked.text()]).toEqual([6, '커피'])
-  picked.release?.()
+  await picked.release?.()
   expect(file.exists).toBe(Platform.OS === 'android')
 
   pick.mockResolvedValueOnce({ canceled: true, result: null })

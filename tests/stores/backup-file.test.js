@@ -110,7 +110,7 @@ it.each([
 
 it('refuses over 100 MB unread, names a file that cannot be read, and lets go of both', async () => {
   const { readBackupFile } = require('@/lib/backup/reader')
-  const file = { text: jest.fn().mockRejectedValue(new Error('Offline')), release: jest.fn() }
+  const file = { text: jest.fn().mockRejectedValue(new Error('Offline')), release: jest.fn(async () => {}) }
   await expect(readBackupFile({ ...file, size: 100_000_001 }, ignore)).rejects.toMatchObject({ reason: 'tooLarge' })
   expect(file.text).not.toHaveBeenCalled()
   await expect(readBackupFile({ ...file, size: 100_000_000 }, ignore)).rejects.toMatchObject({ reason: 'unreadable' })

@@ -87,7 +87,8 @@ export async function readBackupFile(file: PickedFile, onProgress: OnProgress): 
     text = await file.text().catch(() => Promise.reject(new Refusal('unreadable')))
   }
   finally {
-    file.release?.()
+    // A copy that cannot be deleted is no reason to refuse the backup.
+    file.release?.().catch(console.warn)
   }
   return readBackup(text, onProgress)
 }
