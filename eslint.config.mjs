@@ -4,7 +4,7 @@ import checkFile from 'eslint-plugin-check-file'
 // Each layer may import only the layers after it.
 const LAYERS = ['app', 'providers', 'components', 'hooks', 'stores', 'lib', 'domain', 'theme', 'locales', 'config']
 
-const WHOLE_PACKAGES = ['lucide-react-native', '@expo-google-fonts/inter', 'date-fns', 'date-fns/locale'].map(name => ({
+const WHOLE_PACKAGES = ['lucide-react-native', '@expo-google-fonts/inter'].map(name => ({
   name,
   allowTypeImports: true,
   message: 'Import the one part you need: Metro bundles all of an index.',

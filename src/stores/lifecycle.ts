@@ -9,7 +9,7 @@ import { resetLogSession } from './log-session'
 import { clearFreshMilestones } from './milestone-store'
 import { recoverPlan, startPlan } from './plan-start-actions'
 import { readStored } from './repository'
-import { publish, trackerAt, update, useTrackerStore, writeLog } from './tracker-store'
+import { trackerAt, update, useTrackerStore, writeLog } from './tracker-store'
 
 let repair: ReturnType<typeof setTimeout> | undefined
 let catchUp = (): void => {}
@@ -77,9 +77,6 @@ export function finishOnboarding(answers: Answers): void {
 
 /** Shows what another browser tab saved, so that the next tap here does not write over it. */
 export function followOutsideChange(): void {
-  if (!reload())
-    return
-  if (readStored(read)?.checkpoint)
-    publish(now())
-  else loadStore()
+  if (reload())
+    update(recoverPlan)
 }

@@ -1,7 +1,9 @@
 import type { Problem } from '@/domain/checked'
 import type { ReadingInput } from '@/domain/counter'
-import type { Day, DayTime } from '@/domain/day'
-import type { DatedLog, DayMark } from '@/domain/day-log'
+import type { Day, DayTime, Moment } from '@/domain/day'
+import type { DatedLog, DayLog, DayMark } from '@/domain/day-log'
+import type { Tracker } from '@/domain/tracker'
+import type { Transaction } from '@/lib/storage/transaction'
 import { takeReading } from '@/domain/counter'
 import { addEntry, putEntry, setMark, setTotal, tapEntry } from '@/domain/day-log'
 import { checkDayLimit, checkDayToState, checkEntryCount, checkEntryTime, earliestLoggableDay, momentDuring, untimedMoment } from '@/domain/entry-rules'
@@ -13,6 +15,11 @@ import { recordAddition } from './undo-actions'
 
 const FIRST_LOG = { logs: 1 }
 
+interface TapOptions {
+  canTag?: boolean
+  alongside?: (transaction: Transaction) => void
+}
+
 export interface BulkLog {
   count: number
   /** Null is the moment of saving. */
@@ -22,21 +29,28 @@ export interface BulkLog {
   triggerId: string | null
 }
 
+/** Saves taps of `tracker`'s day as one change, each a step for Undo. With `canTag`, the chips tag the last. */
+export function recordTaps(tracker: Tracker, taps: readonly Moment[], { canTag = false, alongside }: TapOptions): DayLog {
+  const day = tracker.today
+  let log = tracker.todayLog
+  let { previousTap } = useLogSession.getState()
+  let undoStep = latestUndoStep(day)
+  for (const { at, offset } of taps) {
+    const entry = tapEntry(log, { at, offset }, previousTap?.day === day ? previousTap : null)
+    log = putEntry(log, entry)
+    previousTap = { day, id: entry.id, at }
+    undoStep = { change: { counts: [{ day, entry, puffs: 1 }], statements: [] }, madeOn: day, earlier: undoStep }
+  }
+  record(tracker, { logs: [[day, log]], measures: FIRST_LOG }, alongside)
+  const tagTarget = canTag && previousTap ? { day, id: previousTap.id, since: previousTap.at } : null
+  useLogSession.setState({ previousTap, undoStep, tagTarget })
+  return log
+}
+
 /** Logs one puff, and has saved it when it returns. Gives today's new total. */
 export function logPuff(): number {
   const moment = now()
-  const tracker = trackerAt(moment)
-  const { today: day, todayLog } = tracker
-  const { previousTap } = useLogSession.getState()
-  const entry = tapEntry(todayLog, moment, previousTap?.day === day ? previousTap : null)
-  const log = putEntry(todayLog, entry)
-  record(tracker, { logs: [[day, log]], measures: FIRST_LOG })
-  useLogSession.setState({
-    previousTap: { day, id: entry.id, at: moment.at },
-    tagTarget: { day, id: entry.id, since: moment.at },
-    undoStep: { change: { counts: [{ day, entry, puffs: 1 }], statements: [] }, madeOn: day, earlier: latestUndoStep(day) },
-  })
-  return log.total
+  return recordTaps(trackerAt(moment), [moment], { canTag: true }).total
 }
 
 export function logSeveral({ count, time: chosen, shownTime, triggerId }: BulkLog): Problem | undefined {

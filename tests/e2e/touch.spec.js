@@ -178,6 +178,7 @@ for (const [locale, viewport] of [['en-US', { width: 390, height: 844 }], ['de-D
 test('a notice stays out of a sheet, and still offers its action afterwards', async ({ app }) => {
   await app.launchSample()
   await app.button('All entries').click()
+  await app.id('history-run').first().click()
   await app.id('history-entry').first().click()
   await app.button('Delete entry').click()
   await app.id('history-entry').first().click()

@@ -39,7 +39,7 @@ beforeEach(() => {
 
 it.each(['{"cut":', '[{"shape":"wrong"}]'])('opens, says so, keeps the value and shows the rest when any key holds %s', (text) => {
   const sound = new Map(phone.values)
-  expect(sound.size).toBe(22)
+  expect(sound.size).toBe(23)
   for (const key of sound.keys()) {
     restart(new Map(sound).set(key, text))
     // Old keys are read only when a screen needs them.

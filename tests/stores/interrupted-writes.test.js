@@ -36,7 +36,7 @@ const ACTIONS = {
   'new terms': () => app.changeTerms({ goal: 50 }),
   'a new price': () => app.changeCosts({ cost: { ...POD, unitPrice: '9' }, currency: 'EUR', deviceType: 'pod' }),
   'a chosen level': () => app.chooseLevel(300),
-  'a recalculation': () => app.takeRecalculation({ [START + 13]: true }),
+  'a recalculation': () => app.takeRecalculation(),
   'a yes about light days': () => app.answerQuestion('yes'),
   'a craving': () => app.saveCraving(craving),
 }

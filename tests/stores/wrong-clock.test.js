@@ -231,5 +231,7 @@ describe('set-up under a wrong clock', () => {
     expect([budgets(), prompt().kind, totalOn(14)]).toEqual([[200, 162], 'review', 100])
     live(7, [...repeat(160), 0])
     expect(budgets()).toEqual([200, 162, 144])
+    openOn(70)
+    expect(plan().week).toBe(11)
   })
 })
