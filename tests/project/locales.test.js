@@ -1,3 +1,4 @@
+import { globSync, readFileSync } from 'node:fs'
 import { renderHook } from '@testing-library/react-native'
 import { createElement } from 'react'
 import { MILESTONES } from '@/domain/milestones'
@@ -68,6 +69,22 @@ describe.each(LANGUAGES)('%s', (language) => {
       expect(new Set(shown).size).toBe(MILESTONES.length)
     }
   })
+})
+
+it('keeps no text that the source never asks for', () => {
+  const source = globSync('src/**/*.{ts,tsx}').map(file => readFileSync(file, 'utf8')).join('\n')
+  // A key built from a template stands for every key of that shape.
+  const shapes = source.match(/(?<=\bt\(`)\w+\.[^`]+/g).map(template => new RegExp(`^${template.replace(/\$\{.*?\}/g, '\\w+')}$`))
+  const keys = Object.keys(english).map(key => key.replace(PLURAL_SUFFIX, '').replace(/^(distraction)\..*/, '$1'))
+  expect(keys.filter(key => !source.includes(`'${key}'`) && !shapes.some(shape => shape.test(key)))).toEqual([])
+})
+
+it.each([
+  ['fr', 'a no-break space at double punctuation, and curled apostrophes', /[^\u00A0][:;?!»]|«[^\u00A0]|\}\} ?%|['"]/],
+  ['ko', 'no ordinal made from a digit', /\}\}번째/],
+  ['ko', 'no particle that depends on how a placeholder ends', /\}\}’?(?:[은는이가을를와과]|으?로)(?!\p{Script=Hangul})/u],
+])('writes %s with %s', (language, _, fault) => {
+  expect(textsOf(language).filter(([, text]) => fault.test(text))).toEqual([])
 })
 
 it.each([
