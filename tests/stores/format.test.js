@@ -1,4 +1,6 @@
+import { isoDate } from '@/domain/day'
 import format1 from '../fixtures/format-1.json'
+import { backUp, restore } from '../support/backup'
 import {
   app,
   budgets,
@@ -15,6 +17,7 @@ import {
   setClock,
   START,
   storedBytes,
+  tap,
   timesOn,
   totalOn,
   tracker,
@@ -99,9 +102,30 @@ describe('a store of format 1', () => {
     expectWhole()
   })
 
-  it.each(['week/2', 'cravings', 'log/2027-01-12', 'profile', 'format'])('sets a damaged %s aside, and opens the rest', (key) => {
+  it.each(['week/2', 'cravings', 'log/2027-01-12', 'profile', 'plan-clock', 'format'])('sets a damaged %s aside, and opens the rest', (key) => {
     open({ ...format1, [key]: '{"cut":' })
     expect([totalOn(4), totalOn(8), health().foundDamage, phone.values.get(`set-aside/${key}/1`)]).toEqual([450, 0, true, '{"cut":'])
+  })
+
+  it('can be backed up and restored, also with prices that were entered after the clock fell back', async () => {
+    const [period] = JSON.parse(format1.profile).earlierCosts
+    const cost = { ...period.cost, unitPrice: '999' }
+    open(changed({ profile: { earlierCosts: [{ lastWeek: 0, cost }, period, { ...period, cost }] } }))
+    await restore(await backUp())
+    expectWhole()
+  })
+
+  it('does without its digests on a store that has no room for them, and saves taps', () => {
+    const dates = repeat(0, 300).map((_, position) => isoDate(START + 10 + position))
+    const logs = dates.map(date => [`log/${date}`, `{"entries":[[${Date.parse(date)},0,100]],"mark":null,"opened":true}`])
+    phone.values = new Map([...Object.entries(format1), ...logs])
+    phone.capacity = storedBytes() + 8000
+    open(phone.values, 310)
+    expect(health().hasUnsaved).toBe(false)
+    restart()
+    tap(100)
+    restart()
+    expect([totalOn(310), tracker().digestOn(START + 200).total, health().hasUnsaved]).toEqual([100, 100, false])
   })
 
   it('drops the weeks that a clock running ahead left behind', () => {

@@ -57,6 +57,14 @@ function removal(key: string): Write {
   return { key, text: null }
 }
 
+/** Removes a key that format 2 lacks. A damaged value is kept aside. */
+function retire(key: string, schema: z.ZodMiniType): Write[] {
+  const text = readText(key)
+  if (text === undefined)
+    return []
+  return parse(key, json => schema.parse(json)) ? [removal(key)] : [setAside(key, text), removal(key)]
+}
+
 /** A log with no mark and no day total reads the same in both formats. */
 function convertLog(key: string): void {
   const log = /"total"|"mark":"/.test(readText(key)!) ? parse(key, json => oldLog.parse(json)) : undefined
@@ -100,10 +108,12 @@ function hasCollapsed(week: Week): boolean {
 
 function convertProfile({ costSinceWeek, earlierCosts, ...kept }: z.infer<typeof oldProfile>, weeks: readonly Week[]): Partial<Profile> {
   const lastOfTheirTerms = weeks.filter((week, position) => JSON.stringify(week.terms) !== JSON.stringify(weeks[position + 1]?.terms))
+  // A price entered after the clock fell back left periods of no weeks.
+  const pricesThatApplied = earlierCosts.filter(({ lastWeek }, position) => lastWeek > (earlierCosts[position - 1]?.lastWeek ?? 0))
   return {
     ...kept,
     earlierTerms: lastOfTheirTerms.map(week => ({ lastWeek: week.index, value: week.terms })),
-    earlierCosts: earlierCosts.map(period => ({ lastWeek: period.lastWeek, value: period.cost })),
+    earlierCosts: pricesThatApplied.map(period => ({ lastWeek: period.lastWeek, value: period.cost })),
     dayEnd: MIDNIGHT,
     formerPlan: null,
     hasCollapsedBudget: weeks.slice(weeks.findLastIndex(({ chosenOn }) => chosenOn !== null) + 1).some(hasCollapsed),
@@ -121,11 +131,11 @@ function planWrites(): Write[] {
   const milestones = parse('milestones', json => oldMilestones.parse(json))
   const awards = Object.entries(milestones ?? {}).map(([key, date]) => [key, { day: date, currency: key.startsWith('saved-') ? profile?.currency : undefined }])
   return [
-    ...oldKeys.flatMap(key => (parse(key, json => oldWeek.parse(json)) ? [removal(key)] : [setAside(key, readText(key)!), removal(key)])),
+    ...oldKeys.flatMap(key => retire(key, oldWeek)),
     ...weeks.filter(isNeeded).map(week => put(KEYS.week(week.startDay).name, week)),
     ...(profile ? [put('profile', convertProfile(profile, weeks))] : []),
     ...(milestones ? [put('milestones', Object.fromEntries(awards))] : []),
-    removal('plan-clock'),
+    ...retire('plan-clock', oldClock),
   ]
 }
 
@@ -136,12 +146,9 @@ function triggerWrites(): Write[] {
 }
 
 function cravingWrites(): Write[] {
-  const text = readText('cravings')
-  const all = parse('cravings', json => cravings.parse(json))
-  if (text === undefined || !all)
-    return text === undefined ? [] : [setAside('cravings', text), removal('cravings')]
+  const all = parse('cravings', json => cravings.parse(json)) ?? []
   const days = [...new Set(all.map(({ startedAt }) => utcDateOf(startedAt)))]
-  return [...days.map(date => put(KEYS.cravings(date).name, all.filter(({ startedAt }) => utcDateOf(startedAt) === date))), removal('cravings')]
+  return [...days.map(date => put(KEYS.cravings(date).name, all.filter(({ startedAt }) => utcDateOf(startedAt) === date))), ...retire('cravings', cravings)]
 }
 
 export function fromFormat1(): Write[] {

@@ -44,7 +44,7 @@ export const KEYS = {
 
   checkpoint: recordKey<Checkpoint>('checkpoint', schemas.checkpoint, 'cache'),
   cravingsPassed: recordKey<number>('cravings-passed', schemas.count, 'cache'),
-  digest: (day: Day): RecordKey<DayDigest> => recordKey<DayDigest>(`digest/${isoDate(day)}`, schemas.digest, 'cache'),
+  digest: (day: Day): RecordKey<DayDigest> => recordKey<DayDigest>(`digest/${isoDate(day)}`, schemas.digest, 'digest'),
 }
 
 export function utcDateOf(at: number): CalendarDate {

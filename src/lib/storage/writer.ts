@@ -8,8 +8,8 @@ export interface Write {
   key: string
   /** Null removes the key. */
   text: string | null
-  /** A cache can be worked out again, and a day's log can be shortened to make room. */
-  role?: 'cache' | 'log'
+  /** A cache can be worked out again, a digest is a cache that the app can do without, and a day's log can be shortened to make room. */
+  role?: 'cache' | 'digest' | 'log'
 }
 
 /** Committed, and not on the disk yet. It is empty unless a write has failed. */
@@ -40,14 +40,34 @@ function put({ key, text }: Write): void {
   else disk.set(key, text)
 }
 
+function succeeds(write: () => void): boolean {
+  try {
+    write()
+    return true
+  }
+  catch {
+    return false
+  }
+}
+
+function isCache({ role }: Write): boolean {
+  return role === 'cache' || role === 'digest'
+}
+
 function unsavedCaches(): Write[] {
-  return [...unsaved.values()].filter(({ role }) => role === 'cache')
+  return [...unsaved.values()].filter(isCache)
+}
+
+/** On a full store, digests leave the room to puffs. */
+function putCaches(caches: readonly Write[]): void {
+  if (!succeeds(() => caches.forEach(put)))
+    caches.forEach(cache => put(cache.role === 'digest' ? { ...cache, text: null } : cache))
 }
 
 /** Caches are removed first and written last, so that a kill leaves them missing and never wrong. */
 function writeUnsaved(): void {
   const caches = unsavedCaches()
-  const facts = [...unsaved.values()].filter(({ role }) => role !== 'cache')
+  const facts = [...unsaved.values()].filter(write => !isCache(write))
   if (facts.length > 0)
     caches.forEach(({ key }) => remove(key))
   // MMKV has no transactions. A change to several keys is written whole first, so that a launch can finish it.
@@ -60,7 +80,7 @@ function writeUnsaved(): void {
     remove(JOURNAL_KEY)
   isJournalOnDisk = false
   facts.forEach(({ key }) => unsaved.delete(key))
-  caches.forEach(put)
+  putCaches(caches)
   discardUnsaved()
 }
 
@@ -71,16 +91,6 @@ function makeRoomWith(log: Write): void {
   unsavedCaches().forEach(({ key }) => remove(key))
   put(log)
   unsaved.delete(log.key)
-}
-
-function succeeds(write: () => void): boolean {
-  try {
-    write()
-    return true
-  }
-  catch {
-    return false
-  }
 }
 
 export function discardUnsaved(): void {
