@@ -5,8 +5,7 @@ import type { DatedEntry } from './entry-rules'
 import type { Tracker } from './tracker'
 import { dayOf } from './day'
 import { findEntry, putEntry } from './day-log'
-import { checkDayLimit } from './entry-rules'
-import { DAY_TOTAL } from './limits'
+import { checkDayLimit, entryCountRange } from './entry-rules'
 
 interface CountChange extends DatedEntry {
   /** Negative when puffs were taken away. */
@@ -64,7 +63,7 @@ export function isEmptyChange({ counts, statements }: LogChange): boolean {
 
 /** A bulk log goes whole, whatever its count was edited to. */
 function countAfterReversing(current: Entry | undefined, { entry, puffs }: CountChange): number {
-  return entry.kind === 'bulk' && puffs > 0 ? 0 : Math.min(DAY_TOTAL.max, Math.max(0, (current?.count ?? 0) - puffs))
+  return entry.kind === 'bulk' && puffs > 0 ? 0 : Math.min(entryCountRange(entry).max, Math.max(0, (current?.count ?? 0) - puffs))
 }
 
 function statementAfterReversing(current: Statement, { before, after }: StatementChange): Statement {

@@ -6,6 +6,14 @@ const canUndo = () => app.nextUndoStep(tracker()) !== null
 beforeEach(() => setUp())
 
 describe('undo', () => {
+  it('never takes a timed entry past 200', () => {
+    tap(2, 100)
+    const { putBack } = app.undoLast()
+    app.editEntry(entryOn(0), { count: 200, time: wall(0, '08:00'), triggerId: null })
+    putBack()
+    expect(counts(0)).toEqual([200])
+  })
+
   it('takes back each kind of addition in turn, on whichever day it went to', () => {
     openOn(3)
     tap(2, 100)

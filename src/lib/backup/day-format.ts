@@ -67,19 +67,7 @@ function rowOf({ at, offset, count, triggerId, kind, id, updatedAt }: Entry): Ro
   return isPlainTap ? [at, offset, count] : [at, offset, count, triggerId, kind, id, updatedAt]
 }
 
-/** Undo can take an edited entry past the limit. It is written as several, so that the file still opens. */
-function rowsOf({ entries, lastId }: DayLog): Row[] {
-  const rows: Row[] = []
-  let freeId = lastId
-  for (const entry of entries) {
-    const extras = hasTime(entry) ? Math.floor((entry.count - 1) / ENTRY_COUNT.max) : 0
-    rows.push(rowOf(extras > 0 ? { ...entry, count: entry.count - extras * ENTRY_COUNT.max } : entry))
-    for (let extra = 0; extra < extras; extra++) rows.push(rowOf({ ...entry, count: ENTRY_COUNT.max, id: ++freeId }))
-  }
-  return rows
-}
-
 export function encodeDay(day: Day, log: DayLog): object {
   const { opened, statedTotal, isLeftOut } = log
-  return { date: isoDate(day), opened, statedTotal, isLeftOut, entries: rowsOf(log) }
+  return { date: isoDate(day), opened, statedTotal, isLeftOut, entries: log.entries.map(rowOf) }
 }
