@@ -4,7 +4,7 @@ import type { DatedLog, Entry } from './day-log'
 import type { Range } from './limits'
 import type { Tracker } from './tracker'
 import { refuse } from './checked'
-import { addDays, momentAt, wallTimeDuring, wallTimeOf } from './day'
+import { addDays, dayOf, momentAt, wallTimeDuring, wallTimeOf } from './day'
 import { findEntry, hasTime, newEntry, putEntry, removeEntries } from './day-log'
 import { BACKDATE_DAYS, DAY_END_HOURS, DAY_TOTAL, ENTRY_COUNT } from './limits'
 
@@ -72,8 +72,11 @@ export function checkDayLimit(logs: DatedLog[], logOn: Tracker['logOn']): Checke
   return isOver ? refuse('overDay', { max: DAY_TOTAL.max }) : { value: logs }
 }
 
-export function momentDuring(time: DayTime, dayEnd: DayEnd, { offsetAt }: Clock): Moment {
-  return momentAt(wallTimeDuring(time, dayEnd), offsetAt)
+/** A day that began before its end was moved later has the early hours twice. The second counts once it has passed. */
+export function momentDuring(time: DayTime, dayEnd: DayEnd, { now, offsetAt }: Clock): Moment {
+  const latest = momentAt(wallTimeDuring(time, { ...dayEnd, begunDay: null }), offsetAt)
+  const fits = latest.at <= now.at && dayOf(latest, dayEnd) === time.day
+  return fits ? latest : momentAt(wallTimeDuring(time, dayEnd), offsetAt)
 }
 
 /** For puffs with no time. It only sorts them among the others, and is never shown. */

@@ -8,6 +8,10 @@ export const DEFAULT_REMINDER_TIME = '20:00'
 
 export const useReminderStatus = create<{ isRefused: boolean }>(() => ({ isRefused: false }))
 
+function chosenTime(): string | null | undefined {
+  return useTrackerStore.getState().tracker?.profile.reminderTime
+}
+
 function schedule(time: string): Promise<boolean> {
   return reminders.schedule(time, {
     title: i18n.t('reminder.title'),
@@ -29,12 +33,15 @@ export async function setReminder(time: string | null): Promise<void> {
 
 /** A scheduled reminder keeps the text and zone that it was given, and permission can change outside the app. */
 export async function refreshReminder(): Promise<void> {
+  // A kill can leave one behind. This comes first, since a time may be chosen while it waits its turn.
+  if (chosenTime() === null)
+    await reminders.cancel()
   const permission = await reminders.permissionState()
   // Android still reports a first refusal as undetermined, since it may ask again.
   useReminderStatus.setState(({ isRefused }) => ({
     isRefused: permission === 'denied' || (isRefused && permission !== 'granted'),
   }))
-  const time = useTrackerStore.getState().tracker?.profile.reminderTime
+  const time = chosenTime()
   if (time) {
     await (permission === 'granted' ? schedule(time) : setReminder(null))
   }

@@ -33,6 +33,16 @@ it('refuses a time in the coming night', () => {
   expect(bulk(5, wall(0, '02:00'))).toMatchObject({ code: 'future' })
 })
 
+it('gives a time that the day has twice to the second night, once that has come', async () => {
+  setUp()
+  openOn(1, '02:00')
+  app.setDayEndHour(4)
+  bulk(5, wall(1, '01:00'))
+  openOn(2, '03:00')
+  bulk(7, wall(1, '01:30'))
+  expect([totalOn(1), await csvTimes()]).toEqual([12, ['2027-01-05 01:00', '2027-01-06 01:30']])
+})
+
 it('closes the week at that hour, with the night in its average', () => {
   setUpEndingAt(4)
   live(0, repeat(170))
