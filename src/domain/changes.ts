@@ -1,5 +1,5 @@
 import type { DatedLog } from './day-log'
-import type { Measures } from './milestones'
+import type { Earned, Measures } from './milestones'
 import type { Profile } from './profile'
 import type { Progress } from './progress'
 import type { Count } from './rollover'
@@ -7,6 +7,7 @@ import type { Stored } from './stored'
 import type { Tracker } from './tracker'
 import type { Week } from './week'
 import { isConfirmed } from './day-stat'
+import { withAwards } from './milestones'
 import { costIn } from './profile'
 import { addProgress, losesLatestDay, progressIn } from './progress'
 import { countTo } from './rollover'
@@ -33,7 +34,8 @@ function weeksCorrected({ planDay, profile: { startDay } }: Tracker, { logs = []
 export function weeksToKeep(stored: Stored, tracker: Tracker, changes: Changes): Week[] {
   const current = tracker.week.index
   const needed = new Set([current, ...weeksCorrected(tracker, changes).flatMap(index => [index, Math.min(current, index + 1)])])
-  return [...needed].filter(index => !storedWeek(stored, index)).map(tracker.weekAt)
+  const unstored = [...needed].filter(index => !storedWeek(stored, index)).map(tracker.weekAt)
+  return changes.week ? [...unstored, changes.week] : unstored
 }
 
 /** The caches once `changes` are made, which `readAfter` sees and `before` does not. Null if they still hold. */
@@ -43,7 +45,8 @@ export function recount(before: Tracker, readAfter: () => Stored, changes: Chang
     return null
   const after = readAfter()
   const [checkpoint, profile] = [after.checkpoint!, after.profile]
-  if (profile.cost !== before.profile.cost)
+  // Saving any price makes a new list, also when the same price is applied to earlier weeks.
+  if (profile.earlierCosts !== before.profile.earlierCosts)
     return countTo(after, checkpoint)
 
   let { closed } = checkpoint
@@ -56,6 +59,12 @@ export function recount(before: Tracker, readAfter: () => Stored, changes: Chang
     closed = addProgress(closed, added, replaced)
   }
   return countTo(after, checkpoint, { ...checkpoint, closed })
+}
+
+/** What a change proves about earlier days is earned today. `earned` itself when nothing is new. */
+export function earnedAfter({ earned, today, profile }: Tracker, { measures = {} }: Changes, count: Count | null): Earned {
+  const proven = Object.entries(count?.checkpoint.proven ?? {}).map(([key, award]) => [key, { ...award, day: today }])
+  return withAwards(proven.length > 0 ? { ...earned, ...Object.fromEntries(proven) } : earned, measures, today, profile.currency)
 }
 
 /** An open says nothing about the set-up day, which began before the plan did, or about a date that the log has passed. */

@@ -9,6 +9,7 @@ import { LEVEL_PROMPTS, promptOf, settledWith } from '@/domain/prompts'
 import { changesForAnswer } from '@/domain/question'
 import { followsYesterday, recalculate } from '@/domain/review'
 import { withChosenLevel, withDecision } from '@/domain/week'
+import { latestLivedWeek } from '@/domain/wrong-clock'
 import { now } from '@/lib/clock'
 import { KEYS } from '@/lib/storage/keys'
 import { currentRecords, record, saveRecord, trackerAt, update } from './tracker-store'
@@ -39,7 +40,7 @@ export function changeTerms(changes: Partial<Terms>): void {
 }
 
 export function changeCosts({ cost, ...details }: CostDetails, { correctsEarlierWeeks = false } = {}): void {
-  changePlan(({ profile, week }) => ({ ...withCost(profile, cost, correctsEarlierWeeks ? 1 : week.index), ...details }))
+  changePlan(tracker => ({ ...withCost(tracker.profile, cost, correctsEarlierWeeks ? 1 : latestLivedWeek(tracker)), ...details }))
 }
 
 export function saveReminderTime(reminderTime: string | null): void {

@@ -3,15 +3,16 @@ import type { Changes } from '@/domain/changes'
 import type { Day, Moment } from '@/domain/day'
 import type { DayLog } from '@/domain/day-log'
 import type { Count } from '@/domain/rollover'
+import type { Stored } from '@/domain/stored'
 import type { Tracker } from '@/domain/tracker'
 import type { Transaction } from '@/lib/storage/transaction'
 import { create } from 'zustand'
-import { recount, weeksToKeep } from '@/domain/changes'
+import { earnedAfter, recount, weeksToKeep } from '@/domain/changes'
 import { dayOf } from '@/domain/day'
 import { digestOf } from '@/domain/day-digest'
-import { withAwards } from '@/domain/milestones'
 import { rollOver } from '@/domain/rollover'
 import { earnedIn, trackerOf } from '@/domain/stored'
+import { prematureWeek, settledProfile } from '@/domain/wrong-clock'
 import { now } from '@/lib/clock'
 import { KEYS } from '@/lib/storage/keys'
 import { read } from '@/lib/storage/records'
@@ -84,21 +85,24 @@ export function writeLog({ write, remove }: Transaction, day: Day, log: DayLog, 
   else remove(KEYS.digest(day))
 }
 
-function writeChanges(transaction: Transaction, tracker: Tracker, changes: Changes): void {
-  const { write } = transaction
-  const { logs = [], profile, week, measures = {} } = changes
-  const stored = readStored(read)!
-  for (const kept of [...weeksToKeep(stored, tracker, changes), ...(week ? [week] : [])]) write(KEYS.week(kept.startDay), kept)
-  logs.forEach(([day, log]) => writeLog(transaction, day, log, tracker.today))
-  if (profile)
+function writePlan({ write, remove }: Transaction, stored: Stored, tracker: Tracker, changes: Changes): void {
+  const premature = prematureWeek(stored, tracker)
+  if (premature)
+    remove(KEYS.week(premature.startDay))
+  weeksToKeep(stored, tracker, changes).forEach(week => write(KEYS.week(week.startDay), week))
+  const profile = settledProfile(stored, tracker, changes.profile ?? tracker.profile)
+  if (profile !== tracker.profile)
     write(KEYS.profile, profile)
+}
 
+function writeChanges(transaction: Transaction, tracker: Tracker, changes: Changes): void {
+  const stored = readStored(read)!
+  writePlan(transaction, stored, tracker, changes)
+  changes.logs?.forEach(([day, log]) => writeLog(transaction, day, log, tracker.today))
   const count = recount(tracker, () => ({ ...readStored(transaction.read)!, earned: tracker.earned }), changes)
-  const provenToday = Object.entries(count?.checkpoint.proven ?? {}).map(([key, award]) => [key, { ...award, day: tracker.today }])
-  const proven = provenToday.length > 0 ? { ...tracker.earned, ...Object.fromEntries(provenToday) } : tracker.earned
-  const earned = withAwards(proven, measures, tracker.today, tracker.profile.currency)
+  const earned = earnedAfter(tracker, changes, count)
   if (earned !== stored.earned)
-    write(KEYS.earned, earned)
+    transaction.write(KEYS.earned, earned)
   if (count)
     writeCount(transaction, count)
 }
