@@ -69,7 +69,8 @@ export function findEntry(log: DayLog, id: number): Entry | undefined {
 
 /** Puts an entry in its place, over any earlier version of it. A count of 0 removes it. */
 export function putEntry(log: DayLog, entry: Entry): DayLog {
-  const entries = log.entries.slice()
+  // Hermes copies an array several times faster this way than with `slice` or a spread.
+  const entries = log.entries.concat()
   const replaced = findEntry(log, entry.id)
   if (replaced)
     entries.splice(entries.lastIndexOf(replaced), 1)

@@ -5,6 +5,9 @@ import { useRecord } from './use-record'
 export function useTriggerName(): (id: string | null) => string {
   const { t } = useTranslation()
   const triggers = useRecord('triggers')
-  const names = new Map(triggers.map(({ id, name }) => [id, isBuiltIn(id) ? t(`trigger.${id}`) : name]))
-  return id => (id === null ? t('trigger.untagged') : (names.get(id) ?? t('trigger.unknown')))
+  return (id) => {
+    if (id === null)
+      return t('trigger.untagged')
+    return isBuiltIn(id) ? t(`trigger.${id}`) : (triggers.find(trigger => trigger.id === id)?.name ?? t('trigger.unknown'))
+  }
 }

@@ -72,7 +72,10 @@ function createFormatter(language: Language, phone: PhoneSettings): Formatter {
 
   return {
     locale,
-    number: value => numberFormat(locale, { useGrouping: value >= GROUP_FROM, maximumFractionDigits: 1 }).format(value),
+    // A count reads the same in every language, so a tap need not go through Intl.
+    number: value => (Number.isInteger(value) && value >= 0 && value < GROUP_FROM
+      ? String(value)
+      : numberFormat(locale, { useGrouping: value >= GROUP_FROM, maximumFractionDigits: 1 }).format(value)),
     percent: share => numberFormat(locale, { style: 'percent' }).format(share),
     money(amount, currency) {
       const decimals = currencyDecimals(currency)

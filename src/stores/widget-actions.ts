@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@/domain/day'
 import type { WidgetPress } from '@/domain/widget'
 import { splitByDay } from '@/domain/widget'
 import { KEYS, utcDateOf } from '@/lib/storage/keys'
@@ -6,8 +7,13 @@ import { recordTaps } from './log-actions'
 import { recoverPlan } from './plan-start-actions'
 import { trackerAt, update } from './tracker-store'
 
+function datesOf(presses: readonly WidgetPress[]): CalendarDate[] {
+  return [...new Set(presses.map(({ at }) => utcDateOf(at)))]
+}
+
 export function untakenPresses(presses: readonly WidgetPress[]): WidgetPress[] {
-  return presses.filter(({ id, at }) => !read(KEYS.takenPresses(utcDateOf(at)))?.includes(id))
+  const taken = new Set(datesOf(presses).flatMap(date => read(KEYS.takenPresses(date)) ?? []))
+  return presses.filter(({ id }) => !taken.has(id))
 }
 
 /** Logs one day's presses as taps, with the plan where it stood then. Their ids are saved in the same change. */
@@ -17,9 +23,10 @@ function takeDay(presses: readonly WidgetPress[]): void {
   update(recoverPlan, first)
   recordTaps(trackerAt(first), presses, {
     alongside: (transaction) => {
-      for (const { id, at } of presses) {
-        const key = KEYS.takenPresses(utcDateOf(at))
-        transaction.write(key, [...(transaction.read(key) ?? []), id])
+      for (const date of datesOf(presses)) {
+        const key = KEYS.takenPresses(date)
+        const ids = presses.filter(({ at }) => utcDateOf(at) === date).map(({ id }) => id)
+        transaction.write(key, [...(transaction.read(key) ?? []), ...ids])
       }
     },
   })

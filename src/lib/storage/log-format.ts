@@ -71,7 +71,9 @@ function entryOf(row: Row): Entry {
   }
 }
 
-/** The rows of the last log encoded, without the newest, which the next tap may join or tag. */
+const OPENING = '{"entries":['
+
+/** The rows of the log that the next tap is likely to join, without the newest, which that tap may change. */
 let settled: { entries: Entry[], rows: string } = { entries: [], rows: '' }
 
 function startsWith(entries: readonly Entry[], first: readonly Entry[]): boolean {
@@ -84,20 +86,35 @@ function encodeRows(entries: readonly Entry[]): string {
   return JSON.stringify(entries.map(rowOf)).slice(1, -1)
 }
 
+function encodeEnding({ entries, opened, statedTotal, isLeftOut }: DayLog): string {
+  const flags = JSON.stringify({ opened, statedTotal: statedTotal ?? undefined, isLeftOut: isLeftOut || undefined })
+  return `${encodeRows(entries.slice(-1))}],${flags.slice(1)}`
+}
+
 /** A tap encodes its own row, not the whole day again. */
-export function encodeLog({ entries, opened, statedTotal, isLeftOut }: DayLog): string {
-  if (!startsWith(entries, settled.entries))
+export function encodeLog(log: DayLog): string {
+  if (!startsWith(log.entries, settled.entries))
     settled = { entries: [], rows: '' }
-  const added = entries.slice(settled.entries.length, -1)
+  const added = log.entries.slice(settled.entries.length, -1)
   if (added.length > 0) {
     added.forEach(entry => settled.entries.push(entry))
     settled.rows += `${encodeRows(added)},`
   }
-  const flags = JSON.stringify({ opened, statedTotal: statedTotal ?? undefined, isLeftOut: isLeftOut || undefined })
-  return `{"entries":[${settled.rows}${encodeRows(entries.slice(-1))}],${flags.slice(1)}`
+  return OPENING + settled.rows + encodeEnding(log)
 }
 
-export function decodeLog(json: unknown): DayLog {
+/** Takes the rows from the text of the latest log read, so that the first tap after a launch is spared the whole day too. */
+function settleFrom(log: DayLog, text: string): void {
+  if ((log.entries[0]?.at ?? -Infinity) < (settled.entries[0]?.at ?? -Infinity) || !text.startsWith(OPENING))
+    return
+  const ending = encodeEnding(log)
+  if (text.endsWith(ending))
+    settled = { entries: log.entries.slice(0, -1), rows: text.slice(OPENING.length, -ending.length) }
+}
+
+export function decodeLog(json: unknown, text = ''): DayLog {
   const { entries, opened, statedTotal = null, isLeftOut = false } = storedLog.parse(json)
-  return withEntries({ ...EMPTY_LOG, opened, statedTotal, isLeftOut }, entries.map(entryOf))
+  const log = withEntries({ ...EMPTY_LOG, opened, statedTotal, isLeftOut }, entries.map(entryOf))
+  settleFrom(log, text)
+  return log
 }

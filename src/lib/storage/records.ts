@@ -8,7 +8,7 @@ const REMEMBERED_RECORDS = 192
 export interface RecordKey<Value> extends Pick<Write, 'role'> {
   name: string
   /** Throws on anything that is not a valid value. */
-  decode: (json: unknown) => Value
+  decode: (json: unknown, text?: string) => Value
   encode?: (value: Value) => string
 }
 
@@ -47,7 +47,7 @@ function load<Value>(key: RecordKey<Value>): Value | undefined {
   if (text === undefined)
     return undefined
   try {
-    return key.decode(JSON.parse(text))
+    return key.decode(JSON.parse(text), text)
   }
   catch {
     damaged.set(key.name, text)
