@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import type { TextStyle } from 'react-native'
+import { useDeferredValue } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Copy } from '@/components/ui/copy'
@@ -24,15 +25,23 @@ function figureStyle(size: number, figure: number): TextStyle {
   return textSize(digitSize, digitSize * 1.15, 1)
 }
 
+/** All that a tap draws at once. The rest of the ring and of the screen follows straight after. */
+function Count({ size }: { size: number }): ReactNode {
+  const total = useTrackerPart(tracker => tracker.todayLog.total)
+  return (
+    <Copy testID="today-total" type="display" maxScale={1} style={figureStyle(size, total)}>
+      {total}
+    </Copy>
+  )
+}
+
 function CountFace({ size, total, budget }: FaceProps): ReactNode {
   const { t } = useTranslation()
   const balance = t(total > budget ? 'today.overBy' : 'today.left', { puffs: Math.abs(budget - total) })
   const isRoomy = size >= ROOMY_SIZE
   return (
     <Column accessible role="img" aria-label={`${t('today.spoken', { total, budget })}, ${balance}`} centered style={styles.face}>
-      <Copy testID="today-total" type="display" maxScale={1} style={figureStyle(size, total)}>
-        {total}
-      </Copy>
+      <Count size={size} />
       <Copy type={isRoomy ? 'label' : 'smallLabel'} tone="soft" maxScale={1}>
         {'/ '}
         <Copy testID="today-budget" type={isRoomy ? 'label' : 'smallLabel'} tone="soft" maxScale={1}>
@@ -76,7 +85,7 @@ function PuffFreeFace({ size, total, budget }: FaceProps): ReactNode {
 }
 
 export function BudgetRing({ size }: { size: number }): ReactNode {
-  const total = useTrackerPart(tracker => tracker.todayLog.total)
+  const total = useDeferredValue(useTrackerPart(tracker => tracker.todayLog.total))
   const budget = useTrackerPart(todayBudget)
   const Face = budget === 0 && total === 0 ? PuffFreeFace : CountFace
   return (

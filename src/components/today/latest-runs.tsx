@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import type { Day } from '@/domain/day'
 import type { Run } from '@/domain/runs'
 import Tag from 'lucide-react-native/icons/tag'
-import { memo } from 'react'
+import { memo, useDeferredValue } from 'react'
 import { useTranslation } from 'react-i18next'
 import { RunSheet } from '@/components/logging/run-sheet'
 import { List, ListRow } from '@/components/ui/list'
@@ -41,10 +41,9 @@ const RunRow = memo(
 export function LatestRuns(): ReactNode {
   const { t } = useTranslation()
   const today = useTrackerPart(tracker => tracker.today)
-  const runs = latestRuns(
-    useTrackerPart(tracker => tracker.todayLog.entries),
-    RUNS_SHOWN,
-  )
+  // A tap draws the count first.
+  const entries = useDeferredValue(useTrackerPart(tracker => tracker.todayLog.entries))
+  const runs = latestRuns(entries, RUNS_SHOWN)
   return (
     runs.length > 0 && (
       <List title={t('run.latest')}>

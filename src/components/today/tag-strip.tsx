@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { useEffect, useState } from 'react'
+import { startTransition, useDeferredValue, useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { IntentionLine, SpreadOffer } from '@/components/triggers/after-tag'
 import { TagChips } from '@/components/triggers/tag-chips'
@@ -25,7 +25,7 @@ function useIsSettled(): boolean {
   useEffect(() => {
     if (hasSheet)
       return
-    const timer = setTimeout(setIsSettled, SETTLE_MS, true)
+    const timer = setTimeout(startTransition, SETTLE_MS, () => setIsSettled(true))
     return () => {
       clearTimeout(timer)
       setIsSettled(false)
@@ -40,7 +40,9 @@ function useIsSettled(): boolean {
  */
 export function TagStrip(): ReactNode {
   const hasTriggers = useRecord('triggers').some(({ archived }) => !archived)
-  const canTag = useTagWindow() && hasTriggers
+  const isOpen = useTagWindow()
+  // A tap draws the count first, but the chips go at once.
+  const canTag = useDeferredValue(isOpen) && isOpen && hasTriggers
   const isSettled = useIsSettled()
   return (
     <View style={styles.strip}>

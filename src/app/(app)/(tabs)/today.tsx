@@ -9,6 +9,7 @@ import { LatestRuns } from '@/components/today/latest-runs'
 import { PuffPad } from '@/components/today/puff-pad'
 import { QuickActions } from '@/components/today/quick-actions'
 import { RunTagOffer, TagStrip } from '@/components/today/tag-strip'
+import { AfterFirstDraw } from '@/components/ui/after-first-draw'
 import { PageFrame } from '@/components/ui/page'
 import { COLUMN, SPACE } from '@/theme/metrics'
 
@@ -30,7 +31,12 @@ export default function Today(): ReactNode {
       setUpper({ windowHeight: height, height: layout.height })
   }
 
-  const showRing = (): void => scrollRef.current?.scrollTo({ y: 0, animated: false })
+  const hasScrolledRef = useRef(false)
+  const showRing = (): void => {
+    if (hasScrolledRef.current)
+      scrollRef.current?.scrollTo({ y: 0, animated: false })
+    hasScrolledRef.current = false
+  }
 
   return (
     <TabScreen>
@@ -45,10 +51,20 @@ export default function Today(): ReactNode {
           </>
         )}
       >
-        <ScrollView ref={scrollRef} style={styles.upper} onLayout={measure} showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          ref={scrollRef}
+          style={styles.upper}
+          onLayout={measure}
+          onScroll={() => void (hasScrolledRef.current = true)}
+          scrollEventThrottle={16}
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={styles.content}
+        >
           <DaySummary room={upper?.windowHeight === height ? upper.height - 2 * SPACE.sm : null} />
-          <LatestRuns />
-          <DayLinks />
+          <AfterFirstDraw>
+            <LatestRuns />
+            <DayLinks />
+          </AfterFirstDraw>
         </ScrollView>
       </PageFrame>
     </TabScreen>
