@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config'
 import manifest from './package.json'
+import fonts from './src/config/fonts.json'
 import product from './src/config/product.json'
 import unusedPermissions from './src/config/unused-android-permissions.json'
 import widget from './src/config/widget.json'
@@ -67,10 +68,11 @@ const widgetPlugins: ExpoConfig['plugins'] = [
 ]
 
 const plugins: ExpoConfig['plugins'] = [
-  'expo-router',
+  ['expo-router', { sitemap: false }],
   // Built with Xcode 27, an app without the scene life cycle crashes at launch.
   ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
+  ['expo-font', { fonts: Object.values(fonts).map(({ file }) => `./node_modules/@expo-google-fonts/inter/${file.split('_')[1]}/${file}.ttf`) }],
   ['expo-localization', { supportedLocales: LANGUAGES }],
   [
     'expo-splash-screen',

@@ -4,14 +4,15 @@ import { Stack } from 'expo-router'
 import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { DeadEnd } from '@/components/shell/dead-end'
+import { GestureRoot } from '@/components/shell/gesture-root'
 import { NoticeHost } from '@/components/shell/notice-host'
 import { TapShield } from '@/components/shell/tap-shield'
 import { AppearanceProvider } from '@/providers/appearance-provider'
 import { useLaunch } from '@/providers/use-launch'
 import { closeSheet } from '@/stores/sheet-store'
 import { useTrackerStore } from '@/stores/tracker-store'
+import '@/lib/i18n'
 
 void preventAutoHideAsync()
 
@@ -52,9 +53,9 @@ function Routes(): ReactNode {
 export default function RootLayout(): ReactNode {
   const isReady = useLaunch()
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureRoot style={{ flex: 1 }}>
       <AppearanceProvider>{isReady && <Routes />}</AppearanceProvider>
       <TapShield />
-    </GestureHandlerRootView>
+    </GestureRoot>
   )
 }

@@ -20,10 +20,11 @@ type Translated<English, Category extends string> = {
   [Key in keyof English as KeyWith<Key, Category>]: English[Key] extends string ? string : Translated<English[Key], Category>
 }
 
+/** A language's texts load when they are first read. */
 export const resources = {
-  en: { translation: en },
-  pl: { translation: pl },
-  de: { translation: de },
-  fr: { translation: fr },
-  ko: { translation: ko },
+  en: { get translation() { return en } },
+  pl: { get translation() { return pl } },
+  de: { get translation() { return de } },
+  fr: { get translation() { return fr } },
+  ko: { get translation() { return ko } },
 } satisfies { [Code in Language]: { translation: Translated<typeof en, PluralCategories[Code]> } }

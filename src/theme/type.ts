@@ -1,8 +1,12 @@
 import type { TextStyle } from 'react-native'
 import type { Language } from '@/locales/languages'
+import { Platform } from 'react-native'
+import fonts from '@/config/fonts.json'
 
-const INTER = { 400: 'Inter_400Regular', 500: 'Inter_500Medium', 700: 'Inter_700Bold' } as const
-export type Weight = keyof typeof INTER
+export type Weight = 400 | 500 | 700
+
+/** iOS knows a built-in font by the name inside it, and Android by its file's name. */
+const FONT_NAME = Platform.OS === 'ios' ? 'postScript' : 'file'
 
 /** `maxScale` limits how far the phone's text size setting enlarges a style that is large already. */
 export const TYPE = {
@@ -20,5 +24,5 @@ export type TypeStyle = keyof typeof TYPE
 
 /** Inter has no Hangul, so Korean takes the system font. */
 export function fontFor(weight: Weight, language: Language): TextStyle {
-  return language === 'ko' ? { fontWeight: `${weight}` } : { fontFamily: INTER[weight] }
+  return language === 'ko' ? { fontWeight: `${weight}` } : { fontFamily: fonts[weight][FONT_NAME] }
 }

@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer'
 import { execFileSync } from 'node:child_process'
 import fs from 'node:fs'
 import os from 'node:os'
@@ -46,6 +47,14 @@ function linkedPackages(platform) {
   const { modules } = JSON.parse(run('expo/bin/autolinking', `resolve --json --platform ${platform}`))
   const { dependencies } = JSON.parse(run('expo/bin/autolinking', `react-native-config --json --platform ${platform}`))
   return [...modules.map(module => module.packageName), ...Object.keys(dependencies)]
+}
+
+function fontFamiliesOn(OS) {
+  jest.resetModules()
+  jest.doMock('react-native', () => ({ Platform: { OS } }))
+  const { fontFor } = require('@/theme/type')
+  jest.dontMock('react-native')
+  return [400, 500, 700].map(weight => fontFor(weight, 'en').fontFamily)
 }
 
 async function generate({ widgets }) {
@@ -116,6 +125,11 @@ describe('the Android project', () => {
     expect(linkedPackages('android').filter(name => name.includes('widget'))).toEqual(['react-native-android-widget'])
   })
 
+  it('holds each font under the name that the theme asks for', () => {
+    const files = fs.readdirSync(path.join(copy, 'android/app/src/main/assets/fonts'))
+    expect(files.sort()).toEqual(fontFamiliesOn('android').map(family => `${family}.ttf`))
+  })
+
   it('links the billing module', () => {
     const [{ classifier }] = linkedBillingModule('android').projects[0].modules
     expect(read(`modules/store-billing/android/src/main/java/${classifier.replaceAll('.', '/')}.kt`)).toContain(
@@ -125,6 +139,16 @@ describe('the Android project', () => {
 })
 
 describe('the iOS project', () => {
+  it('holds each font under the name that the theme asks for', () => {
+    const project = read('ios/*.xcodeproj/project.pbxproj')
+    expect(info.UIAppFonts.filter(file => project.includes(`${file} in Resources`))).toHaveLength(3)
+    fontFamiliesOn('ios').forEach((family, position) => {
+      const [file] = fs.globSync(`node_modules/@expo-google-fonts/inter/*/${info.UIAppFonts[position]}`, { cwd: ROOT })
+      // A font's name table holds its PostScript name as UTF-16, high byte first.
+      expect(fs.readFileSync(path.join(ROOT, file)).includes(Buffer.from(family, 'utf16le').swap16())).toBe(true)
+    })
+  })
+
   it('uses the scene life cycle', () => {
     const [scene] = info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication
     expect(scene.UISceneDelegateClassName).toBe('EXExpoAppSceneDelegate')
@@ -200,7 +224,7 @@ describe('with widgets switched off', () => {
   it('leaves the widget’s code out of the bundle', () => {
     const resolveWidget = (widgets) => {
       jest.resetModules()
-      jest.doMock('expo/metro-config', () => ({ getDefaultConfig: () => ({ resolver: {} }) }))
+      jest.doMock('expo/metro-config', () => ({ getDefaultConfig: () => ({ resolver: {}, transformer: {} }) }))
       jest.doMock('../../src/config/product.json', () => ({ widgets }))
       const [, name] = /'(.*widget.*)'/.exec(fs.readFileSync(path.join(ROOT, 'src/entry.ts'), 'utf8'))
       const context = { originModulePath: 'src/entry.ts', resolveRequest: () => ({ type: 'sourceFile' }) }

@@ -11,7 +11,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const actual = jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout')
   return { ...actual, measureParentSize: box(800), measureFirstChildLayout: box(800), measureItemLayout: box(48) }
 })
-jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }))
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics/src/Haptics.types'),
   performAndroidHapticsAsync: jest.fn(async () => {}),

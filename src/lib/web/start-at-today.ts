@@ -1,0 +1,3 @@
+// The browser's twin of `app/+native-intent.ts`.
+if (location.pathname === '/')
+  history.replaceState(null, '', '/today')
