@@ -120,6 +120,13 @@ describe('flights', () => {
     expect([plan(), progress().days]).toEqual([{ week: 2, budget: 180 }, 7])
   })
 
+  it('west reopen no week if the zone changes in the instant that it began', () => {
+    setUp({ zone: 'Asia/Tokyo' })
+    openOn(7)
+    flyTo('Pacific/Honolulu', 0)
+    expect([tracker().today, plan().week]).toEqual([START + 6, 2])
+  })
+
   it('west on the set-up day keep week 1 and the tap', () => {
     setUp({ zone: 'Asia/Tokyo' })
     flyTo('Pacific/Honolulu', 7)

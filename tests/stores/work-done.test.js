@@ -66,6 +66,29 @@ it('edits week 1 with the same reads and writes at ten years as at one month', (
   expect(editAfter(522)).toEqual(editAfter(4))
 })
 
+it('ends a day without writing the digests of earlier ones again', () => {
+  setUp()
+  live(0, repeat(150, 4))
+  expect(traffic(() => openOn(4)).writes.filter(key => key.startsWith('digest/'))).toEqual(['digest/2027-01-07'])
+})
+
+it('reads no earlier week when the clock falls back to the first day of this one', () => {
+  setUp()
+  live(0, repeat(150, 24))
+  restart()
+  expect(traffic(() => openOn(21)).reads.filter(key => key.includes('2027-01-1'))).toEqual([])
+})
+
+it.each([
+  [15, ['week/2027-01-18', 'week/2027-01-25', 'week/2027-02-08']],
+  [35, ['week/2027-02-08']],
+])('stores only the weeks that a total for day %d rests on', (day, weeks) => {
+  setUp()
+  openOn(37)
+  const { writes } = traffic(() => app.setDayTotal(START + day, 100))
+  expect(writes.filter(key => key.startsWith('week/')).sort()).toEqual(weeks)
+})
+
 it('saves a craving without rewriting those of other days', () => {
   setUp()
   const save = day => app.saveCraving({ startedAt: (START + day) * 86_400_000, intensityStart: 5, intensityEnd: 2, outcome: 'puffed', usedContact: false })

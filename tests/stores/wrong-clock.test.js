@@ -204,6 +204,43 @@ it('keeps no milestone from an open a week ahead', () => {
   expect([earned(), plan()]).toEqual([['logs-1'], { week: 1, budget: 200 }])
 })
 
+it('keeps no milestone from an open later in the week', () => {
+  setUp()
+  bulk(50)
+  blip([2])
+  app.launch()
+  expect(earned()).toEqual(['logs-1'])
+})
+
+it('keeps a milestone that was proven again today through an open tomorrow', () => {
+  setUp()
+  app.saveCraving({ startedAt: Date.now(), intensityStart: 5, intensityEnd: 2, outcome: 'passed', usedContact: false })
+  phone.values.set('milestones', '{')
+  restart()
+  blip([1])
+  app.launch()
+  expect(earned()).toEqual(['cravingsPassed-1'])
+})
+
+it('dates a milestone by the day of the correction that proves it', () => {
+  setUp()
+  openOn(5)
+  app.setDayTotal(START + 1, 100)
+  expect(tracker().earned['progressDays-1']).toEqual({ day: START + 5 })
+})
+
+it.each([
+  ['the set-up day', 0, () => {}, false],
+  ['a day in 1970', IN_1970, () => openOn(3), false],
+  ['a day before a week with a log', 6, () => live(8, [150]), false],
+  ['a day that has a log already', 3, () => [setClock(3), tap()], true],
+])('an open on %s', (_, day, before, counts) => {
+  setUp()
+  before()
+  openOn(day)
+  expect(tracker().todayLog.opened).toBe(counts)
+})
+
 it('does not ask about yesterday in 1970', () => {
   setUp()
   openOn(3)
