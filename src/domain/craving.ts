@@ -22,7 +22,7 @@ export interface Craving {
   usedContact: boolean
 }
 
-export interface Breath {
+interface Breath {
   phase: (typeof BREATH_PHASES)[number]['name']
   cycle: number
   remainingMs: number

@@ -9,7 +9,7 @@ const BYTE_ORDER_MARK = '\uFEFF'
 const FORMULA_START = /^[=+\-@\t\r\uFF1D\uFF0B\uFF0D\uFF20]/
 
 /** Spreadsheets split on a semicolon where the decimal mark is a comma. */
-export type Delimiter = ',' | ';'
+type Delimiter = ',' | ';'
 
 function csvLines(rows: (string | number)[][], delimiter: Delimiter): string {
   // Text is always quoted, so that the other delimiter inside a name cannot start a new cell.

@@ -5,7 +5,7 @@ import { wallTimeOf } from './day'
 import { hasTime } from './day-log'
 import { statOf } from './day-stat'
 
-export interface TriggerDigest {
+interface TriggerDigest {
   id: string
   puffs: number
   hours: number[]

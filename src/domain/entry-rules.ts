@@ -50,7 +50,7 @@ export function checkEntryCount(count: number, entry?: Entry): Checked<number> {
   return Number.isInteger(count) && count >= range.min && count <= range.max ? { value: count } : refuse('outOfRange', range)
 }
 
-export function checkDay(day: Day, today: Day, earliest: Day): Checked<Day> {
+function checkDay(day: Day, today: Day, earliest: Day): Checked<Day> {
   if (day > today)
     return refuse('future')
   return day < earliest ? refuse('tooOld', { max: today - earliest }) : { value: day }

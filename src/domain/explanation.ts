@@ -4,7 +4,7 @@ import { averageOf } from './budget'
 type Basis = 'averaged' | 'doubted' | 'nothing'
 type Step = 'taper' | 'capped' | 'holdLevel' | 'holdAverage' | 'lastSteps' | 'goal' | 'maintaining' | 'raisedGoal'
 
-export interface Explanation {
+interface Explanation {
   sentences: (Basis | Step | 'rose')[]
   figures: { average: number, count: number, previous: number, budget: number, pct: number }
 }

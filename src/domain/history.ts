@@ -46,7 +46,7 @@ export interface UntimedRow extends LineRow {
 export type HistoryRow = DayRow | EntryRow | RunRow | UntimedRow
 
 /** What the user has folded and opened. */
-export interface HistoryView {
+interface HistoryView {
   folded: readonly Day[]
   /** Every entry of the open runs, so that a run stays open when its first entry is deleted. */
   openIds: ReadonlySet<number>

@@ -13,7 +13,7 @@ const BREAK_DAYS = 14
 const FAR_OVER_RATIO = 1.5
 const WEEKS_SEARCHED = 104
 
-export interface LevelChoice {
+interface LevelChoice {
   source: 'beforeBreak' | 'soundWeek' | 'latestDay' | 'today' | 'baseline'
   level: number
   /** The week or the day that the level comes from. */

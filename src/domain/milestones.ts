@@ -37,7 +37,7 @@ export const MILESTONES: Milestone[] = (Object.keys(TARGETS) as Measure[]).flatM
   TARGETS[measure].map(target => ({ key: `${measure}-${target}`, measure, target })),
 )
 
-export function newlyEarned(earned: Earned, measures: Measures): Milestone[] {
+function newlyEarned(earned: Earned, measures: Measures): Milestone[] {
   return MILESTONES.filter(({ key, measure, target }) => (measures[measure] ?? 0) >= target && !(key in earned))
 }
 

@@ -9,7 +9,7 @@ import { budgetOn } from './week'
 /** Each week's division is cut off at 20 places, which must not tip a half cent the wrong way in their sum. */
 const EXACT_PLACES = 12
 
-export interface Savings {
+interface Savings {
   today: Big
   week: Big
   total: Big

@@ -5,7 +5,7 @@ import { emptyHours } from './day-digest'
 
 export type Digests = Pick<Tracker, 'today' | 'digestOn'>
 
-export interface TriggerShare {
+interface TriggerShare {
   triggerId: string
   puffs: number
 }

@@ -42,7 +42,7 @@ export interface Trend {
   change: { direction: 'up' | 'down' | 'steady', since: Day, before: number, after: number } | null
 }
 
-export interface TriggerPattern extends Pick<TaggedDay, 'puffs' | 'tagged' | 'total' | 'hours'> {
+interface TriggerPattern extends Pick<TaggedDay, 'puffs' | 'tagged' | 'total' | 'hours'> {
   weekdays: Weekdays
   trend: Trend
 }

@@ -45,7 +45,7 @@ function foldCase(name: string): string {
   return name.normalize('NFKC').toUpperCase().toLowerCase()
 }
 
-export function isAmong(name: string, names: readonly string[]): boolean {
+function isAmong(name: string, names: readonly string[]): boolean {
   return names.map(foldCase).includes(foldCase(name))
 }
 
@@ -55,7 +55,7 @@ export function parseTriggerName(typed: string, takenNames: readonly string[]): 
 }
 
 /** What the app calls its own triggers, and puffs with none, in one language. */
-export type AppNames = Record<BuiltInTrigger | 'untagged', string>
+type AppNames = Record<BuiltInTrigger | 'untagged', string>
 
 /** Whose name this is in any language, since the language can change after a trigger is named. */
 export function ownerOfName(name: string, triggers: readonly Trigger[], languages: readonly AppNames[]): Trigger | 'untagged' | undefined {

@@ -27,7 +27,7 @@ const DRAWN_AS_ONE
 /** No emoji is longer, but accents can be piled on one letter without end. */
 const MOST_UNITS_IN_CHARACTER = 16
 
-export interface Currency {
+interface Currency {
   code: string
   decimals: number
 }

@@ -17,7 +17,7 @@ export interface Week {
   chosenOn: Day | null
 }
 
-export type WeekKind = 'normal' | 'hold' | 'maintaining'
+type WeekKind = 'normal' | 'hold' | 'maintaining'
 
 function everyDay(budget: number): number[] {
   return Array.from<number>({ length: DAYS_IN_WEEK }).fill(budget)

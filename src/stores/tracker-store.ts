@@ -1,8 +1,8 @@
 import type { Records } from './repository'
 import type { Changes } from '@/domain/changes'
+import type { Count } from '@/domain/count'
 import type { Day, Moment } from '@/domain/day'
 import type { DayLog } from '@/domain/day-log'
-import type { Count } from '@/domain/rollover'
 import type { Stored } from '@/domain/stored'
 import type { Tracker } from '@/domain/tracker'
 import type { Transaction } from '@/lib/storage/transaction'
@@ -32,7 +32,7 @@ type Action = (transaction: Transaction) => void
 export const useTrackerStore = create<TrackerState>(() => ({ phase: 'starting', tracker: null, records: DEFAULT_RECORDS }))
 
 /** Shows what is stored, as of `moment`. */
-export function publish(moment: Moment): void {
+function publish(moment: Moment): void {
   const stored = readStored(read)
   const tracker = stored?.checkpoint ? trackerOf(stored, stored.checkpoint, dayOf(moment, stored.profile.dayEnd)) : null
   useTrackerStore.setState({ phase: tracker ? 'tracking' : 'onboarding', tracker, records: readRecords(read) })

@@ -1,4 +1,4 @@
-import { MILESTONES, newlyEarned } from '@/domain/milestones'
+import { MILESTONES, withAwards } from '@/domain/milestones'
 import { measuresOfWeek, progressIn } from '@/domain/progress'
 import { firstWeek, weekAfter } from '@/domain/week'
 
@@ -24,7 +24,10 @@ it('has 32 milestones', () => {
 })
 
 it.each(Object.entries(TARGETS))('earns %s at %j, not before and only once', (measure, targets) => {
-  const reached = (value, earned = {}) => newlyEarned(earned, { [measure]: value }).map(({ target }) => target)
+  const reached = (value, earned = {}) => {
+    const after = withAwards(earned, { [measure]: value }, 0, 'USD')
+    return MILESTONES.filter(({ key }) => after[key] !== earned[key]).map(({ target }) => target)
+  }
   targets.forEach((target, position) => {
     expect(reached(target - 0.01)).toEqual(targets.slice(0, position))
     expect(reached(target)).toEqual(targets.slice(0, position + 1))

@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { countTo } from '@/domain/rollover'
+import { countTo } from '@/domain/count'
 import { goThrough, steps } from '../support/lives'
 import { app, live, POD, progress, repeat, setUp, tracker } from '../support/phone'
 

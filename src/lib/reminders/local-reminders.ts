@@ -6,7 +6,7 @@ interface ScheduledReminder extends ReminderText {
   time: string
 }
 
-export interface LocalReminders extends Reminders {
+interface LocalReminders extends Reminders {
   scheduled: () => ScheduledReminder[]
   /** `promptAnswer` is what the user says when an undetermined permission is asked for. */
   setPermission: (state: PermissionState, promptAnswer?: PromptAnswer) => void
