@@ -72,6 +72,7 @@ for (const tour of TOURS) {
           await page.clock.fastForward(500)
           await expect.poll(() => page.evaluate(() => controls.kinds()), stop.name).toContain(kind)
         }
+        await expect.poll(() => page.evaluate(name => controls.isOnScreen(name), kind), stop.name).toBe(true)
         const reached = await page.evaluate(args => controls.doubleTap(...args), [kind, GAP_MS])
         expect.soft(reached, stop.name).toEqual([kind, REPEATABLE.includes(kind) ? kind : null])
       }

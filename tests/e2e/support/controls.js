@@ -8,6 +8,11 @@ export function installControls() {
   const kindOf = element => element.dataset.testid ?? (element.ariaLabel ?? element.textContent).replace(/\d+/g, '#')
   const find = kind => tappable().find(element => kindOf(element) === kind)
 
+  const scrollTo = (kind) => {
+    find(kind).scrollIntoView({ block: 'center', inline: 'center' })
+    return find(kind).getBoundingClientRect()
+  }
+
   const tapAt = (clientX, clientY) => {
     const target = document.elementFromPoint(clientX, clientY)
     for (const type of ['mousedown', 'mouseup', 'click'])
@@ -36,10 +41,14 @@ export function installControls() {
       step: document.querySelector('[role=progressbar][aria-valuenow]')?.ariaLabel,
       sheet: document.querySelector('[role=dialog]')?.ariaLabel,
     }),
+    /** False while its sheet is still rising. */
+    isOnScreen(kind) {
+      const { y, height } = scrollTo(kind)
+      return y + height / 2 < innerHeight
+    },
     /** Gives the kind of control that each tap reached. The gap is a timer of the page, so a busy machine cannot stretch it. */
     async doubleTap(kind, gap) {
-      find(kind).scrollIntoView({ block: 'center', inline: 'center' })
-      const { x, y, width, height } = find(kind).getBoundingClientRect()
+      const { x, y, width, height } = scrollTo(kind)
       const second = new Promise(resolve => setTimeout(() => resolve(tapAt(x + width / 2 + 6, y + height / 2 - 6)), gap))
       return [tapAt(x + width / 2, y + height / 2), await second]
     },
