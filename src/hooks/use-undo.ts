@@ -36,11 +36,13 @@ export function useUndo(): { canUndo: boolean, undo: () => void } {
   const canUndo = useSyncExternalStore(onLogChange, hasStep)
   const noticeRef = useRef<Toast>(null)
 
-  const describe = ({ day, dayCount, puffs, total, isReading }: Undone): string => {
+  const describe = ({ day, dayCount, puffs, total, isReading }: Undone): Toast => {
     if (isReading && puffs === 0)
-      return t('undone.reading')
+      return { text: t('undone.reading') }
     const what = puffs > 0 ? t('today.undone', { count: puffs }) : t('undone.total')
-    return dayCount > 1 ? `${what} · ${t('common.days', { count: dayCount })}` : t('undone.leaving', { what, day: dayName(day), total })
+    return dayCount > 1
+      ? { text: `${what} · ${t('common.days', { count: dayCount })}` }
+      : { text: t('undone.leaving', { what, day: dayName(day), total }), laterText: what }
   }
 
   const show = (notice: Toast): void => {
@@ -58,7 +60,7 @@ export function useUndo(): { canUndo: boolean, undo: () => void } {
       if (tryPutBack(undone.putBack) && replaced)
         show(replaced)
     }
-    show({ text: describe(undone), action: { label: t('today.putBack'), run } })
+    show({ ...describe(undone), action: { label: t('today.putBack'), run } })
   }
   return { canUndo, undo }
 }

@@ -83,6 +83,8 @@ it('announces the count and keeps the chips for a screen reader', async () => {
   await openSetUpApp()
   fireEvent.press(screen.getByRole('button', { name: 'Log a puff' }))
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('1 of 200 today')
+  await wait(100)
+  expect(screen.getByText('Milestone: First log')).toBeOnTheScreen()
   await wait(30_000)
   fireEvent.press(screen.getByRole('checkbox', { name: 'Meal' }))
   expect(screen.getByRole('checkbox', { name: 'Meal' })).toBeChecked()

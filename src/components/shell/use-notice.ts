@@ -1,16 +1,26 @@
 import type { Toast } from '@/stores/toast-store'
+import { usePathname } from 'expo-router'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 import { useScreenReader } from '@/hooks/use-screen-reader'
 import { announceNext } from '@/lib/screen-reader'
 import { useStorageHealth } from '@/lib/storage/health'
+import { useLogSession } from '@/stores/log-session'
 import { clearFreshMilestones, useFreshMilestones } from '@/stores/milestone-store'
 import { useSheet } from '@/stores/sheet-store'
 import { hideToast, useToast } from '@/stores/toast-store'
 import { useTrackerStore } from '@/stores/tracker-store'
 
+export interface PlacedNotice {
+  notice: Toast | 'milestone'
+  place: 'pageEnd' | 'pacingLine'
+}
+
 const NOTICE_MS = 3000
 const ACTION_MS = 8000
+/** Text larger than this does not fit in the pacing line's place. */
+const MOST_LINE_SCALE = 1.2
 
 function useTrouble(): Toast | null {
   const { t } = useTranslation()
@@ -49,12 +59,29 @@ function useHasMilestoneNotice(hasTurn: boolean): boolean {
   return count > 0
 }
 
+/** With a screen reader the chips stay, so the pacing line's place is never sure to come free. */
+function usePassingPlace(): PlacedNotice['place'] {
+  const isOnToday = usePathname() === '/today'
+  const { fontScale } = useWindowDimensions()
+  const hasScreenReader = useScreenReader()
+  return isOnToday && !hasScreenReader && fontScale <= MOST_LINE_SCALE ? 'pacingLine' : 'pageEnd'
+}
+
+/** False while there is nothing to show, so that a plain tap renders nothing here. */
+function useWaitsForChips(place: PlacedNotice['place']): boolean {
+  const hasToast = useToast(state => state.toast !== null)
+  const hasMilestone = useFreshMilestones(state => state.milestones.length > 0)
+  return useLogSession(session => (hasToast || hasMilestone) && place === 'pacingLine' && session.tagTarget !== null)
+}
+
 /** The one notice to show, since a small phone has room for no more. The others wait, and all wait for a sheet to close. */
-export function useNotice(): Toast | 'milestone' | null {
+export function useNotice(): PlacedNotice | null {
   const hasRoom = useSheet(state => state.sheet === null)
+  const place = usePassingPlace()
+  const hasTurn = !useWaitsForChips(place) && hasRoom
   const trouble = useTrouble()
-  const toast = useToastNotice(hasRoom)
-  const hasMilestone = useHasMilestoneNotice(hasRoom && !toast && !trouble)
+  const toast = useToastNotice(hasTurn)
+  const hasMilestone = useHasMilestoneNotice(hasTurn && !toast && !trouble)
   // Trouble lasts, so a toast may interrupt it.
   const notice = hasRoom ? (toast ?? trouble) : null
   const text = notice?.text
@@ -62,5 +89,7 @@ export function useNotice(): Toast | 'milestone' | null {
     if (text)
       announceNext(text)
   }, [text])
-  return hasMilestone ? 'milestone' : notice
+  if (hasMilestone)
+    return { notice: 'milestone', place }
+  return notice && { notice, place: toast ? place : 'pageEnd' }
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import type { LastPuff } from '@/domain/pacing'
 import type { Tracker } from '@/domain/tracker'
 import { useTranslation } from 'react-i18next'
+import { NoticePlace } from '@/components/shell/notice-host'
 import { Copy } from '@/components/ui/copy'
 import { DAY_MS, wallTimeOf } from '@/domain/day'
 import { lastPuff, minutesSince, usualBy, usualHours } from '@/domain/pacing'
@@ -61,8 +62,11 @@ export function PacingLine(): ReactNode {
     ...(canCompare ? [comparisonText(t, todayLog.total, usualBy(time, today, hours, profile.dayEnd.hour))] : []),
   ]
   return (
-    <Copy testID="pacing-line" type="small" tone="soft" centered maxScale={1.2}>
-      {parts.join(' · ')}
-    </Copy>
+    <>
+      <Copy testID="pacing-line" type="small" tone="soft" centered maxScale={1.2}>
+        {parts.join(' · ')}
+      </Copy>
+      <NoticePlace place="pacingLine" />
+    </>
   )
 }

@@ -11,6 +11,7 @@ import { useTrackerPart } from '@/hooks/use-tracker'
 import { feelPuff } from '@/lib/haptics'
 import { announce } from '@/lib/screen-reader'
 import { logPuff } from '@/stores/log-actions'
+import { setToastAside } from '@/stores/toast-store'
 import { RADIUS, SPACE } from '@/theme/metrics'
 
 const styles = StyleSheet.create({
@@ -31,6 +32,7 @@ export function PuffPad({ height, onLog }: { height: number, onLog: () => void }
   const look = LOOKS[budget === 0 ? 'quiet' : 'leading']
 
   const log = (): void => {
+    setToastAside()
     const total = logPuff()
     feelPuff()
     onLog()

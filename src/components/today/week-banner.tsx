@@ -26,22 +26,27 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.sheet,
   },
+  narrow: { paddingLeft: SPACE.md, paddingRight: SPACE.xs, borderRadius: RADIUS.card },
 })
 
-export function WeekBanner(): ReactNode {
+/** A narrow one gives each part of its text a line, in place of breaking in the middle of one. */
+export function WeekBanner({ isNarrow }: { isNarrow: boolean }): ReactNode {
   const { t } = useTranslation()
   const colors = useColors()
   const week = useTrackerPart(tracker => tracker.week)
   const budget = useTrackerPart(todayBudget)
+  const text = t(`today.banner.${kindOf(week)}`, { index: week.index, budget })
+  const [title, ...details] = text.split(' · ')
   return (
     <Touch
       testID="week-banner"
       accessibilityHint={t('today.bannerHint')}
       onPress={() => router.navigate('/plan')}
-      style={[styles.banner, { backgroundColor: colors.card, borderColor: colors.border }]}
+      style={[styles.banner, isNarrow && styles.narrow, { backgroundColor: colors.card, borderColor: colors.border }]}
     >
-      <Copy type="smallLabel" centered maxScale={1.5}>
-        {t(`today.banner.${kindOf(week)}`, { index: week.index, budget })}
+      <Copy type="smallLabel" centered={!isNarrow} maxScale={1.5}>
+        {isNarrow ? title : text}
+        {isNarrow && <Copy type="caption" tone="soft" maxScale={1.5}>{`\n${details.join('\n')}`}</Copy>}
       </Copy>
       <Icon shape={ChevronRight} tone="soft" size={16} />
     </Touch>
