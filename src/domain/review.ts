@@ -13,13 +13,14 @@ import { costIn } from './profile'
 import { progressIn } from './progress'
 import { finishedDays } from './tracker'
 import { budgetOf, budgetOn, daysThatDecide, decisionAfter } from './week'
+import { usageIn } from './week-results'
 
 type DayVerdict = 'noData' | 'leftOut' | 'opened' | 'openedAsZero' | 'light' | 'noPuffs' | 'within' | 'over'
 
 export interface ReviewedDay extends DatedDigest {
   budget: number
   verdict: DayVerdict
-  /** It came before a chosen level, and so stays out of the average. */
+  /** It came before a chosen level, and so has no part in the decision. */
   isBeforeChoice: boolean
 }
 
@@ -29,6 +30,7 @@ export interface Review {
   following: Week
   decision: Decision
   days: ReviewedDay[]
+  /** Over whole weeks, as in the chart. After a chosen level, the decision rests on fewer days. */
   usage: Usage | null
   usageBefore: Usage | null
   progressDays: number
@@ -64,10 +66,6 @@ export function followsYesterday({ today, week }: Tracker): boolean {
   return today === week.startDay && week.index > 1 && week.chosenOn === null
 }
 
-function decidingUsage(tracker: Tracker, week: Week): Usage | null {
-  return usageOf(daysThatDecide(week, finishedDays(tracker, week)))
-}
-
 function verdictOn(stat: DatedDigest, budget: number, isAveraged: boolean, { question }: Decision): DayVerdict {
   if (!isCounted(stat))
     return stat.state === 'unknown' ? 'noData' : 'leftOut'
@@ -83,22 +81,22 @@ function verdictOn(stat: DatedDigest, budget: number, isAveraged: boolean, { que
 export function reviewOf(tracker: Tracker, index: number): Review {
   const [week, following] = [tracker.weekAt(index), tracker.weekAt(index + 1)]
   const decision = (following.index === tracker.week.index ? currentDecision(tracker) : following.decision)!
-  const usage = decidingUsage(tracker, week)
   const stats = finishedDays(tracker, week)
   const deciding = daysThatDecide(week, stats)
+  const decidingUsage = usageOf(deciding)
   const days = stats.map((stat) => {
     const [budget, decides] = [budgetOn(week, stat.day), deciding.includes(stat)]
-    return { ...stat, budget, verdict: verdictOn(stat, budget, decides && usage !== null, decision), isBeforeChoice: !decides && isCounted(stat) }
+    return { ...stat, budget, verdict: verdictOn(stat, budget, decides && decidingUsage !== null, decision), isBeforeChoice: !decides && isCounted(stat) }
   })
   return {
     week,
     following,
     decision,
     days,
-    usage,
-    usageBefore: index > 1 ? decidingUsage(tracker, tracker.weekAt(index - 1)) : null,
+    usage: usageIn(tracker, week),
+    usageBefore: index > 1 ? usageIn(tracker, tracker.weekAt(index - 1)) : null,
     progressDays: progressIn(week, stats, null).progressDays,
-    isCorrected: usage?.puffs !== decision.usage?.puffs || usage?.days !== decision.usage?.days,
+    isCorrected: decidingUsage?.puffs !== decision.usage?.puffs || decidingUsage?.days !== decision.usage?.days,
   }
 }
 

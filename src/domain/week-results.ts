@@ -20,7 +20,7 @@ export interface WeekResult {
 }
 
 /** At a budget of 0 there is nothing to log, so days that were only opened are a result too. */
-function usageIn(tracker: Tracker, week: Week): Usage | null {
+export function usageIn(tracker: Tracker, week: Week): Usage | null {
   const days = finishedDays(tracker, week)
   const daysAtZero = days.filter(stat => isCounted(stat) && budgetOn(week, stat.day) === 0).length
   return usageOf(days) ?? (daysAtZero > 0 ? { puffs: 0, days: daysAtZero } : null)
@@ -35,9 +35,9 @@ export function recentWeeks(tracker: Tracker, count: number, last = tracker.week
   })
 }
 
-/** The top of a scale for `figures`, if a few stand so far above the rest that they would flatten them. */
-export function ceilingBelowOutliers(figures: readonly number[]): number | undefined {
-  const falling = figures.map(figure => Math.max(SMALLEST_SCALE, figure)).sort((one, other) => other - one)
+/** The top of a scale for `figures`, if a few stand so far above the rest that they would flatten them. A budget is never one of those. */
+export function ceilingBelowOutliers(figures: readonly number[], highestBudget = 0): number | undefined {
+  const falling = figures.map(figure => Math.max(SMALLEST_SCALE, highestBudget, figure)).sort((one, other) => other - one)
   const candidates = falling.slice(0, Math.max(1, Math.floor(falling.length * MOST_OUTLIERS_SHARE)) + 1)
   const highestOfRest = candidates.findLast((figure, position) => position > 0 && candidates[position - 1]! > figure * OUTLIER_RATIO)
   return highestOfRest && Math.ceil(highestOfRest * HEADROOM)

@@ -13,6 +13,13 @@ it.each([
   expect(ceilingBelowOutliers(figures)).toBe(ceiling)
 })
 
+it.each([
+  ['a trial tap in week 1', [200, 4], 200],
+  ['the weeks before an early stop', [60, 36, 31, ...Array.from({ length: 20 }).fill(0)], 60],
+])('never cuts a budget, as beside %s', (_, figures, highestBudget) => {
+  expect(ceilingBelowOutliers(figures, highestBudget)).toBeUndefined()
+})
+
 it('cuts at least one figure and at most a quarter, or none', () => {
   fc.assert(fc.property(fc.array(fc.oneof(fc.nat(200), fc.nat(200), fc.nat(10_000)), { minLength: 4 }), (figures) => {
     const ceiling = ceilingBelowOutliers(figures)

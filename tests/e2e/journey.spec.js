@@ -51,3 +51,13 @@ test('one huge week is cut short, and says so', async ({ app }) => {
   expect(whole / cut).toBeGreaterThan(0.5)
   await expect(app.id('bar-break')).toHaveCount(1)
 })
+
+test('a light week is drawn whole below its budget, with its figure on its bar', async ({ app }) => {
+  await app.onboard()
+  await app.bulk(4)
+  await app.openOnDay(2, '/progress')
+  const [figure, bar] = [await app.id('bar-figure').boundingBox(), await app.id('bar').boundingBox()]
+  expect(bar.height).toBeLessThan(5)
+  expect(bar.y - figure.y - figure.height).toBeLessThan(8)
+  await expect(app.text('Cut short')).toHaveCount(0)
+})

@@ -160,11 +160,11 @@ describe('the review', () => {
     expect([review().usage, verdicts()[1]]).toEqual([null, 'opened'])
   })
 
-  it('sets the days before a chosen level apart, and compares with the week before', () => {
+  it('sets the days before a chosen level apart, and gives the whole week’s average as the chart does', () => {
     live(0, [...repeat(180), 300, 300, 0])
     app.chooseLevel(250)
     live(9, [...repeat(240, 5), 0])
-    expect(review(2)).toMatchObject({ usage: { puffs: 1200, days: 5 }, usageBefore: { puffs: 1260, days: 7 }, progressDays: 5, isCorrected: false })
+    expect(review(2)).toMatchObject({ usage: { puffs: 1800, days: 7 }, decision: { usage: { puffs: 1200, days: 5 } }, usageBefore: { puffs: 1260, days: 7 }, progressDays: 5, isCorrected: false })
     expect(review(2).days.map(day => day.isBeforeChoice)).toEqual([true, true, ...repeat(false, 5)])
   })
 

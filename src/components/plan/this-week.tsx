@@ -19,7 +19,7 @@ export function ThisWeek({ tracker }: { tracker: Tracker }): ReactNode {
 
   return (
     <BudgetCard label={t('plan.thisWeek')} testID="plan-budget" week={week} decision={currentDecision(tracker)}>
-      {cut !== 0 && (
+      {cut !== 0 && budgetOf(week) > 0 && (
         <Copy type="small" tone="soft">
           {t(cut > 0 ? 'plan.down' : 'plan.rose', { share: format.percent(cut / 100), baseline: week.terms.baseline })}
         </Copy>

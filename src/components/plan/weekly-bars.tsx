@@ -39,7 +39,7 @@ function Bars({ results }: { results: WeekResult[] }): ReactNode {
   const describe = (some: WeekResult[]): string =>
     some.map(result => t('progress.weekResult', { index: result.week.index, result: usageText(result) })).join('; ')
   const hasLabels = results.length <= SHORT_SPAN
-  const ceiling = ceilingBelowOutliers(results.flatMap(figuresOf))
+  const ceiling = ceilingBelowOutliers(results.flatMap(figuresOf), Math.max(...results.map(({ week }) => budgetOf(week))))
   const cut = results.filter(result => Math.max(...figuresOf(result)) > (ceiling ?? Infinity))
   // A few puffs in a week must not read as none.
   const figure = (average: number): string => format.number(average < 10 ? average : Math.round(average))
@@ -47,7 +47,7 @@ function Bars({ results }: { results: WeekResult[] }): ReactNode {
     key: week.index,
     value: usage && averageOf(usage),
     limit: budgetOf(week),
-    ...(hasLabels && { top: usage ? figure(averageOf(usage)) : '–', bottom: t('progress.weekShort', { index: week.index }) }),
+    ...(hasLabels && { top: usage ? figure(averageOf(usage)) : '', bottom: t('progress.weekShort', { index: week.index }) }),
   }))
   return (
     <>

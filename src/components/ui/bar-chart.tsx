@@ -21,12 +21,13 @@ interface BarChartProps {
   description: string
   /** Draws a line at the top of the scale, with its value. */
   scale?: boolean
-  /** The top of the scale. A bar above it is drawn with a break. */
+  /** The top of the scale, which no limit passes. A bar above it is drawn with a break. */
   ceiling?: number
 }
 
 const HEIGHT = 112
 const LINE = 2
+const FIGURE_HEIGHT = 22
 /** More bars than this are so thin that dashed outlines run together. */
 const CROWDED = 14
 
@@ -34,6 +35,8 @@ const styles = StyleSheet.create({
   chart: { flexDirection: 'row', justifyContent: 'center' },
   slot: { flex: 1, maxWidth: 64, alignItems: 'center', gap: SPACE.xs },
   plot: { height: HEIGHT, width: '100%', alignItems: 'center', justifyContent: 'flex-end' },
+  underFigure: { marginTop: FIGURE_HEIGHT },
+  figure: { position: 'absolute' },
   bar: { width: '56%', minHeight: LINE, borderRadius: RADIUS.bar },
   noData: { minHeight: 8, borderWidth: 1, borderStyle: 'dashed' },
   thinNoData: { borderStyle: 'solid', opacity: 0.35 },
@@ -49,18 +52,26 @@ interface PlotProps {
   isThin: boolean
 }
 
-function Plot({ bar: { value, limit }, highest, hasGridline, isThin }: PlotProps): ReactNode {
+/** It sits on its bar, and above the limit's line only where the two would touch. */
+function Figure({ text, barTop, lineAt }: { text: string | undefined, barTop: number, lineAt: number }): ReactNode {
+  const bottom = (lineAt < barTop + FIGURE_HEIGHT ? Math.max(barTop, lineAt) : barTop) + SPACE.xs
+  return text !== undefined && <Copy testID="bar-figure" type="caption" maxScale={1} style={[styles.figure, { bottom }]}>{text}</Copy>
+}
+
+function Plot({ bar: { value, limit, top }, highest, hasGridline, isThin }: PlotProps): ReactNode {
   const colors = useColors()
   const heightOf = (figure: number): number => Math.min(1, figure / highest) * (HEIGHT - LINE)
+  const height = heightOf(value ?? limit ?? highest)
   const look = value === null
-    ? [styles.noData, isThin && styles.thinNoData, { height: heightOf(limit ?? highest), borderColor: colors.mark }]
-    : { height: heightOf(value), backgroundColor: value > (limit ?? Infinity) ? colors.mark : colors.ringTo }
+    ? [styles.noData, isThin && styles.thinNoData, { borderColor: colors.mark }]
+    : { backgroundColor: value > (limit ?? Infinity) ? colors.mark : colors.ringTo }
   return (
     <View style={styles.plot}>
+      <Figure text={top} barTop={height} lineAt={heightOf(limit ?? 0)} />
       {hasGridline && <View style={[styles.gridline, { backgroundColor: colors.border }]} />}
-      <View testID="bar" style={[styles.bar, look]} />
-      {(value ?? limit ?? 0) > highest && <View testID="bar-break" style={[styles.break, { backgroundColor: colors.card }]} />}
-      {limit !== undefined && limit <= highest && <View style={[styles.limit, { bottom: heightOf(limit), backgroundColor: colors.text }]} />}
+      <View testID="bar" style={[styles.bar, { height }, look]} />
+      {Number(value) > highest && <View testID="bar-break" style={[styles.break, { backgroundColor: colors.card }]} />}
+      {limit !== undefined && <View style={[styles.limit, { bottom: heightOf(limit), backgroundColor: colors.text }]} />}
     </View>
   )
 }
@@ -73,8 +84,7 @@ export function BarChart({ bars, description, scale, ceiling }: BarChartProps): 
       {scale && <Copy testID="chart-scale" type="caption" tone="soft" maxScale={1}>{format.number(highest)}</Copy>}
       <View style={styles.chart}>
         {bars.map(bar => (
-          <View key={bar.key} style={styles.slot}>
-            {bar.top !== undefined && <Copy type="caption" maxScale={1}>{bar.top}</Copy>}
+          <View key={bar.key} style={[styles.slot, bar.top !== undefined && styles.underFigure]}>
             <Plot bar={bar} highest={highest} hasGridline={scale} isThin={bars.length > CROWDED} />
             {bar.bottom !== undefined && <Copy type="caption" tone="soft" maxScale={1}>{bar.bottom}</Copy>}
           </View>
