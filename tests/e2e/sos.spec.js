@@ -69,6 +69,7 @@ for (const [locale, width, height] of [['en-US', 320, 568], ['de-DE', 360, 700],
 test('Back closes the contact form first, and then goes one step back', async ({ app, page }) => {
   await app.onboard()
   await app.skipToSosActions()
+  await expect(app.id('sos-stage')).toBeEmpty()
   await app.button('Text a contact').click()
   await expect(app.sheet).toBeVisible()
   await page.keyboard.press('Escape')

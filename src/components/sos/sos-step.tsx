@@ -46,7 +46,8 @@ export function SosStep({ step, craving, waveStartedAt, record }: SosStepProps):
     breathe: <Breathing />,
     distract: <Distraction />,
     wave: <WaveTimer startedAt={waveStartedAt} />,
-    act: <UrgeRing craving={craving} />,
+    // Nothing can be rated here, so an empty ring would only be a gap.
+    act: (craving.intensityEnd ?? craving.intensityStart) !== null && <UrgeRing craving={craving} />,
   }
   return (
     <>
