@@ -59,8 +59,8 @@ export function likelyLastDay({ today, profile }: Tracker, last: CounterReading,
 }
 
 /** Far above both the baseline and the budget, as a slip of the finger would be. */
-export function looksMistyped(tracker: Tracker, { added, logs }: TakenReading): boolean {
-  return added > logs.length * Math.max(ENTRY_COUNT.max, UNUSUAL_FACTOR * Math.max(tracker.profile.terms.baseline, todayBudget(tracker)))
+export function looksMistyped(tracker: Tracker, puffs: number, days = 1): boolean {
+  return puffs > days * Math.max(ENTRY_COUNT.max, UNUSUAL_FACTOR * Math.max(tracker.profile.terms.baseline, todayBudget(tracker)))
 }
 
 function loggedSinceOn(last: CounterReading, day: Day, log: DayLog): number {

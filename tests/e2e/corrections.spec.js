@@ -165,3 +165,26 @@ test('Several, left open past midnight, saves to the day that it shows', async (
   await expect(notice(app)).toHaveText('Added 10 puffs · Yesterday')
   await app.expectRing(0, 200)
 })
+
+test('a total far above the usual gets a caution, and can still be saved', async ({ app }) => {
+  await app.onboard()
+  await app.id('open-bulk').click()
+  await app.id('bulk-count').fill('1900')
+  await expect(app.sheet.getByLabel('Time')).toHaveCount(0)
+  await app.id('open-day-total').click()
+  await expect(app.sheet).toContainText('far more than usual')
+  await expect(app.id('sheet-save')).toBeEnabled()
+  await app.id('total-input').fill('190')
+  await expect(app.sheet).not.toContainText('far more than usual')
+})
+
+test('the card about an empty yesterday takes a counter reading, and a new week’s budget follows it', async ({ app }) => {
+  await app.onboard()
+  await typeReading(app, '1000')
+  await save(app)
+  await app.openOnDay(8)
+  await app.id('prompt-yesterday').getByRole('button', { name: 'Counter reading' }).click()
+  await app.id('counter-input').fill('2050')
+  await app.save()
+  await app.expectRing(0, 135)
+})

@@ -12,6 +12,8 @@ async function countTaps({ page }, logging) {
 
 async function typeInto(app, testID, text) {
   await app.id(testID).click()
+  // A suggested figure is selected a moment after the tap.
+  await expect.poll(() => app.id(testID).evaluate(field => field.selectionEnd - field.selectionStart === field.value.length)).toBe(true)
   await app.page.keyboard.type(text)
 }
 
@@ -24,7 +26,7 @@ test('a day of 450 puffs takes 7 taps by counter, digits included', async ({ app
   await app.openOnDay(2)
   await page.clock.fastForward(1000)
   const taps = await countTaps(app, async () => {
-    await app.button('Counter reading').click()
+    await app.button('Counter reading').first().click()
     await typeInto(app, 'counter-input', '1450')
     await app.save()
   })

@@ -63,9 +63,14 @@ export function BulkSheet(): ReactNode {
       )}
     >
       <CountField testID="bulk-count" field={form.field('count')} count={count} />
-      {overflow !== undefined && <Button testID="open-day-total" label={t('bulk.useAsTotal', { total: overflow })} onPress={openTotal} />}
-      <WhenField value={shownTime} days={{ min: earliestLoggableDay(today), max: today }} onChange={setTime} />
-      <TriggerField value={triggerId} onChange={setTriggerId} />
+      {overflow === undefined
+        ? (
+            <>
+              <WhenField value={shownTime} days={{ min: earliestLoggableDay(today), max: today }} onChange={setTime} />
+              <TriggerField value={triggerId} onChange={setTriggerId} />
+            </>
+          )
+        : <Button testID="open-day-total" label={t('bulk.useAsTotal', { total: overflow })} onPress={openTotal} />}
     </FormSheet>
   )
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import type { Problem } from '@/domain/checked'
 import type { CounterReading, ReadingInput, ReadingMeaning, TakenReading } from '@/domain/counter'
+import type { Day } from '@/domain/day'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { CheckRow } from '@/components/ui/check-row'
@@ -23,6 +24,10 @@ import { offsetAt } from '@/lib/clock'
 import { logReading } from '@/stores/log-actions'
 import { showToast } from '@/stores/toast-store'
 
+interface CounterSheetProps {
+  onSaved?: () => void
+}
+
 const LOWER_ANSWERS = ['newDevice', 'start'] as const
 const TYPING_PAUSE_MS = 700
 
@@ -34,8 +39,8 @@ function useDaysText(): (taken: TakenReading) => string {
 function Outcome({ taken }: { taken: TakenReading }): ReactNode {
   const { t } = useTranslation()
   const daysText = useDaysText()
-  const isUnusual = useTrackerPart(tracker => looksMistyped(tracker, taken))
   const { rise, loggedSince, added, logs } = taken
+  const isUnusual = useTrackerPart(tracker => looksMistyped(tracker, added, logs.length))
   return (
     <Column testID="counter-outcome" aria-live="polite" gap="xs">
       <Copy type="label">{added > 0 ? t('counter.adds', { count: added, day: daysText(taken) }) : t('counter.addsNothing')}</Copy>
@@ -47,21 +52,24 @@ function Outcome({ taken }: { taken: TakenReading }): ReactNode {
 }
 
 interface MeaningProps {
-  reading: number
   isLower: boolean
   value: ReadingMeaning | undefined
   onChange: (meaning: ReadingMeaning) => void
 }
 
-function MeaningChoice({ reading, isLower, value, onChange }: MeaningProps): ReactNode {
-  const { t } = useTranslation()
-  // Every reading is lower than the last while its first digits are typed.
+/** Every reading is lower than the last while its first digits are typed, so the question waits for a pause. */
+function useHasPaused(reading: number | undefined): boolean {
   const [pausedAt, setPausedAt] = useState<number>()
   useEffect(() => {
     const timer = setTimeout(setPausedAt, TYPING_PAUSE_MS, reading)
     return () => clearTimeout(timer)
   }, [reading])
+  return pausedAt === reading
+}
 
+/** Once answered, the question and its details make room for the outcome. */
+function MeaningChoice({ isLower, value, onChange }: MeaningProps): ReactNode {
+  const { t } = useTranslation()
   if (!isLower) {
     return (
       <List>
@@ -69,25 +77,28 @@ function MeaningChoice({ reading, isLower, value, onChange }: MeaningProps): Rea
       </List>
     )
   }
-  return (pausedAt === reading || value !== undefined) && (
+  const isOpen = value === undefined
+  return (
     <Column role="radiogroup" aria-label={t('counter.lower')} gap="sm">
-      <Copy type="small" aria-live="polite">{t('counter.lower')}</Copy>
+      {isOpen && <Copy type="small" aria-live="polite">{t('counter.lower')}</Copy>}
       <List>
         {LOWER_ANSWERS.map(answer => (
-          <CheckRow key={answer} role="radio" label={t(`counter.${answer}`)} detail={t(`counter.${answer}Detail`)} checked={value === answer} onPress={() => onChange(answer)} />
+          <CheckRow key={answer} role="radio" label={t(`counter.${answer}`)} detail={isOpen ? t(`counter.${answer}Detail`) : undefined} checked={value === answer} onPress={() => onChange(answer)} />
         ))}
       </List>
     </Column>
   )
 }
 
-function useReadingSave(): (input: ReadingInput, taken: TakenReading) => Problem | undefined {
+function useReadingSave(onSaved?: () => void): (input: ReadingInput, taken: TakenReading) => Problem | undefined {
   const { t } = useTranslation()
   const daysText = useDaysText()
   return (input, taken) => {
     const problem = logReading(input)
-    if (!problem)
+    if (!problem) {
       showToast({ text: taken.added > 0 ? t('bulk.saved', { count: taken.added, day: daysText(taken) }) : t('counter.saved', { reading: input.reading }) })
+      onSaved?.()
+    }
     return problem
   }
 }
@@ -115,12 +126,23 @@ function meaningOf(answer: ReadingMeaning, isLower: boolean): ReadingMeaning | u
   return answer === 'newDevice' ? 'rise' : answer
 }
 
-function NextReading({ last }: { last: CounterReading }): ReactNode {
+function DayChoice({ last, ...choice }: { last: CounterReading, value: Day, onChange: (day: Day) => void }): ReactNode {
   const { t } = useTranslation()
   const dayName = useDayName()
-  const save = useReadingSave()
+  const today = useTrackerPart(tracker => tracker.today)
+  return last.day < today && (
+    <Column gap="sm">
+      <Copy type="smallLabel" tone="soft">{t('counter.through')}</Copy>
+      <Segments label={t('counter.through')} options={[addDays(today, -1), today]} nameOf={dayName} {...choice} />
+    </Column>
+  )
+}
+
+function NextReading({ last, onSaved }: CounterSheetProps & { last: CounterReading }): ReactNode {
+  const { t } = useTranslation()
+  const dayName = useDayName()
+  const save = useReadingSave(onSaved)
   const tracker = useTrackerPart(whole => whole)
-  const { today } = tracker
   const at = useNow(MINUTE_MS)
   const now = { at, offset: offsetAt(at) }
   const [through, setThrough] = useState(() => likelyLastDay(tracker, last, now))
@@ -129,6 +151,7 @@ function NextReading({ last }: { last: CounterReading }): ReactNode {
   const { value: reading, problem } = parseWhole(form.texts.reading, COUNTER_READING)
   const isLower = reading !== undefined && reading < last.reading
   const meaning = meaningOf(answer, isLower)
+  const isAsking = useHasPaused(reading) && meaning === undefined
   const input = reading === undefined ? undefined : meaning && { reading, meaning, through }
   const { value: taken, problem: refusal } = input ? takeReading(tracker, last, input, { now, offsetAt }) : { value: undefined, problem }
 
@@ -142,21 +165,16 @@ function NextReading({ last }: { last: CounterReading }): ReactNode {
         problem={refusal}
         {...form.field('reading')}
       />
-      {last.day < today && (
-        <Column gap="sm">
-          <Copy type="smallLabel" tone="soft">{t('counter.through')}</Copy>
-          <Segments label={t('counter.through')} options={[addDays(today, -1), today]} value={through} nameOf={dayName} onChange={setThrough} />
-        </Column>
-      )}
-      {reading !== undefined && <MeaningChoice reading={reading} isLower={isLower} value={meaning} onChange={setAnswer} />}
+      {!isAsking && meaning !== 'start' && <DayChoice last={last} value={through} onChange={setThrough} />}
+      {(isAsking || input) && <MeaningChoice isLower={isLower} value={meaning} onChange={setAnswer} />}
       {taken && <Outcome taken={taken} />}
     </FormSheet>
   )
 }
 
-export function CounterSheet(): ReactNode {
+export function CounterSheet({ onSaved }: CounterSheetProps): ReactNode {
   const today = useTrackerPart(tracker => tracker.today)
   const [last] = useState(useRecord('counter'))
   const isRestart = last !== null
-  return canCountFrom(last, today) ? <NextReading last={last} /> : <FirstReading isRestart={isRestart} />
+  return canCountFrom(last, today) ? <NextReading last={last} onSaved={onSaved} /> : <FirstReading isRestart={isRestart} />
 }

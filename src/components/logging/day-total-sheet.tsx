@@ -4,10 +4,12 @@ import type { Day } from '@/domain/day'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/button'
+import { Copy } from '@/components/ui/copy'
 import { FormSheet } from '@/components/ui/form-sheet'
 import { Row } from '@/components/ui/layout'
 import { Picker } from '@/components/ui/picker'
 import { TextField } from '@/components/ui/text-field'
+import { looksMistyped } from '@/domain/counter'
 import { puffsIn, untimedIn } from '@/domain/day-log'
 import { earliestDayToState } from '@/domain/entry-rules'
 import { DAY_TOTAL } from '@/domain/limits'
@@ -38,6 +40,7 @@ export function DayTotalSheet({ day: firstDay, suggested, onSaved }: DayTotalShe
   const untimed = puffsIn(untimedEntries)
   const form = useTypedForm({ total: String(suggested ?? '') })
   const total = parseWhole(form.texts.total, DAY_TOTAL)
+  const isUnusual = useTrackerPart(tracker => looksMistyped(tracker, total.value ?? 0))
 
   const save = (value: { day: Day, total: number }): Problem | undefined => {
     const problem = setDayTotal(value.day, value.total)
@@ -73,6 +76,7 @@ export function DayTotalSheet({ day: firstDay, suggested, onSaved }: DayTotalShe
         problem={total.problem}
         {...form.field('total')}
       />
+      {isUnusual && <Copy type="small" tone="accent" aria-live="polite">{t('counter.unusual')}</Copy>}
     </FormSheet>
   )
 }

@@ -3,9 +3,11 @@ import type { Day } from '@/domain/day'
 import type { Prompt } from '@/domain/prompts'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
+import { CounterSheet } from '@/components/logging/counter-sheet'
 import { DayTotalSheet } from '@/components/logging/day-total-sheet'
 import { LevelSheet } from '@/components/plan/level-sheet'
 import { RestartSheet } from '@/components/plan/restart-sheet'
+import { canCountFrom } from '@/domain/counter'
 import { addDays } from '@/domain/day'
 import { emptyYesterday } from '@/domain/gap'
 import { isRealDay } from '@/domain/plan-start'
@@ -13,6 +15,7 @@ import { followsYesterday } from '@/domain/review'
 import { todayBudget } from '@/domain/tracker'
 import { useFormat } from '@/hooks/use-language'
 import { useQuestionText } from '@/hooks/use-question-text'
+import { useRecord } from '@/hooks/use-record'
 import { useTrackerPart } from '@/hooks/use-tracker'
 import { markDay, markDays } from '@/stores/log-actions'
 import { answerQuestion, changeTerms, dismissPrompt, followYesterday, takeRecalculation } from '@/stores/plan-actions'
@@ -39,6 +42,8 @@ interface Setting {
   budget: number
   /** Yesterday, if it is empty and the new week's budget follows it. */
   awaitedDay: Day | null
+  /** A counter reading now would fill in yesterday. */
+  awaitsReading: boolean
 }
 
 function askForTotal(day: Day): void {
@@ -58,12 +63,13 @@ function questionAnswers({ figure, days }: Prompt, { t, budget, awaitedDay }: Se
   ]
 }
 
-function yesterdayAnswers(day: Day, t: TFunction): PromptAnswer[] {
+function yesterdayAnswers(day: Day, { t, awaitsReading }: Setting): PromptAnswer[] {
   const mark = (value: 'noPuffs' | 'notFullyLogged') => (): void => {
     markDay(day, value)
     followYesterday()
   }
   return [
+    ...(awaitsReading ? [{ label: t('counter.title'), run: () => openSheet(<CounterSheet onSaved={followYesterday} />) }] : []),
     { label: t('prompt.yesterday.action'), run: () => askForTotal(day) },
     { label: t('day.noPuffs'), run: mark('noPuffs') },
     { label: t('prompt.yesterday.notLogged'), run: mark('notFullyLogged') },
@@ -93,7 +99,7 @@ function answersTo(prompt: Prompt, setting: Setting): PromptAnswer[] {
     case 'question':
       return questionAnswers(prompt, setting)
     case 'yesterday':
-      return yesterdayAnswers(days[0]!, t)
+      return yesterdayAnswers(days[0]!, setting)
     case 'recalculation':
       return [{ label: t('prompt.recalculation.action', { figure }), run: takeRecalculation }]
     case 'goal':
@@ -125,7 +131,8 @@ export function usePromptContent(prompt: Prompt): PromptContent {
   const today = useTrackerPart(tracker => tracker.today)
   const budget = useTrackerPart(todayBudget)
   const awaitedDay = useTrackerPart(tracker => (followsYesterday(tracker) ? emptyYesterday(tracker) : null))
-  const setting = { t, today, budget, awaitedDay }
+  const counter = useRecord('counter')
+  const setting = { t, today, budget, awaitedDay, awaitsReading: canCountFrom(counter, today) && counter.day < today }
   const { kind, figure, days } = prompt
   const date = kind === 'gap' ? format.longDate(addDays(days[0]!, -1)) : ''
   return {

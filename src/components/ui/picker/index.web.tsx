@@ -24,7 +24,7 @@ export function Picker({ mode, label, value, days, onChange }: PickerProps): Rea
         minHeight: MIN_TARGET,
         maxWidth: '100%',
         boxSizing: 'border-box',
-        padding: `0 ${SPACE.md}px`,
+        padding: `0 ${SPACE.sm}px`,
         border: 0,
         borderRadius: RADIUS.tile,
         font: '1rem Inter_500Medium, sans-serif',
