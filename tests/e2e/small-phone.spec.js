@@ -27,8 +27,10 @@ test('the ring and the banner stay whole beside a notice, a note and the offer t
   await expectWhole(app.id('intention'), app.id('tag-run'))
 })
 
-test('Several and the counter show their last buttons without a scroll', async ({ app }) => {
+test('the last tab’s label keeps off the edge, and Several and the counter show their last buttons', async ({ app }) => {
   await app.onboard()
+  const label = await app.text('Einstellungen').boundingBox()
+  expect(label.x + label.width).toBeLessThan(316)
   await app.id('open-bulk').click()
   await settle(app)
   await expect(app.id('open-counter')).toBeInViewport(WHOLE)

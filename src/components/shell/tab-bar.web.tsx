@@ -7,12 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Copy } from '@/components/ui/copy'
 import { Icon } from '@/components/ui/icon'
 import { useColors } from '@/hooks/use-theme'
+import { SPACE } from '@/theme/metrics'
 import { TABS } from './tab-list'
 
 const styles = StyleSheet.create({
   fill: { flex: 1, flexShrink: 1 },
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
-  tab: { flex: 1, height: 57, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  // A long label widens its tab, and so keeps clear of the screen's edge.
+  tab: { flex: 1, minWidth: 'auto', paddingHorizontal: SPACE.sm, height: 57, alignItems: 'center', justifyContent: 'center', gap: 3 },
 })
 
 function Tab({ tab, isFocused, ...link }: TabTriggerSlotProps & { tab: (typeof TABS)[number] }): ReactNode {
