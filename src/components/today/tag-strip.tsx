@@ -3,6 +3,7 @@ import { startTransition, useDeferredValue, useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { IntentionLine, SpreadOffer } from '@/components/triggers/after-tag'
 import { TagChips } from '@/components/triggers/tag-chips'
+import { AfterFirstDraw } from '@/components/ui/after-first-draw'
 import { useRecord } from '@/hooks/use-record'
 import { useTaggedTarget, useTagWindow } from '@/hooks/use-tag-target'
 import { useSheet } from '@/stores/sheet-store'
@@ -46,7 +47,7 @@ export function TagStrip(): ReactNode {
   const isSettled = useIsSettled()
   return (
     <View style={styles.strip}>
-      {!canTag && <PacingLine />}
+      <AfterFirstDraw>{!canTag && <PacingLine />}</AfterFirstDraw>
       {(canTag || isSettled) && <View aria-hidden={!canTag} style={canTag ? styles.shown : styles.hidden}><TagChips /></View>}
     </View>
   )

@@ -77,9 +77,10 @@ const OPENING = '{"entries":['
 let settled: { entries: Entry[], rows: string } = { entries: [], rows: '' }
 
 function startsWith(entries: readonly Entry[], first: readonly Entry[]): boolean {
+  const { length } = first
   let position = 0
-  while (position < first.length && entries[position] === first[position]) position++
-  return position === first.length && entries.length > position
+  while (position < length && entries[position] === first[position]) position++
+  return position === length && entries.length > length
 }
 
 function encodeRows(entries: readonly Entry[]): string {
