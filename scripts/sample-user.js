@@ -4,7 +4,7 @@ import { momentDuring } from '@/domain/entry-rules'
 import { budgetOf } from '@/domain/week'
 import { clock, now } from '@/lib/clock'
 import { logPuff, markDay, setDayTotal } from '@/stores/log-actions'
-import { dismissPrompt } from '@/stores/plan-actions'
+import { answerQuestion, dismissPrompt } from '@/stores/plan-actions'
 import { setContact } from '@/stores/settings-actions'
 import { spreadTagOverRun, toggleTag } from '@/stores/tag-actions'
 import { saveRecord, trackerAt } from '@/stores/tracker-store'
@@ -60,6 +60,7 @@ for (let elapsed = 0; elapsed <= DAYS; elapsed++) {
   else if (elapsed !== 30)
     vape(day, puffs)
 }
+answerQuestion('no')
 dismissPrompt('review')
 setContact({ name: 'Home', phone: '+15555550100' })
 saveRecord('entitlement', { premium: true, expiresAt: until * 2 })

@@ -19,6 +19,11 @@ export function priceOfPuffs(puffs: number, { unitPrice, puffsPerUnit }: Cost): 
   return new Big(unitPrice).times(puffs).div(puffsPerUnit)
 }
 
+/** None if today is before the plan, or is finished and counted already. */
+export function puffsAvoidedToday(tracker: Tracker): number {
+  return tracker.today === tracker.planDay ? puffsAvoided(todayStat(tracker), todayBudget(tracker), tracker.week.terms.baseline) : 0
+}
+
 /** Null without costs. */
 export function savingsOf(tracker: Tracker): Savings | null {
   const { week, profile, progress } = tracker
@@ -26,8 +31,7 @@ export function savingsOf(tracker: Tracker): Savings | null {
   if (!cost)
     return null
   const { baseline } = week.terms
-  // Otherwise today is before the plan, or is finished and counted already.
-  const avoidedToday = tracker.today === tracker.planDay ? puffsAvoided(todayStat(tracker), todayBudget(tracker), baseline) : 0
+  const avoidedToday = puffsAvoidedToday(tracker)
   const avoidedEarlier = finishedDays(tracker, week).reduce((sum, day) => sum + puffsAvoided(day, budgetOn(week, day.day), baseline), 0)
   const today = priceOfPuffs(avoidedToday, cost)
   return { today, week: priceOfPuffs(avoidedEarlier + avoidedToday, cost), total: today.plus(progress.saved).round(EXACT_PLACES) }
