@@ -1,5 +1,6 @@
 export interface Entitlement {
   premium: boolean
+  /** Epoch milliseconds. Always set when `premium` is true. */
   expiresAt: number | null
 }
 

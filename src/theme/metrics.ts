@@ -6,4 +6,3 @@ export const MIN_TARGET = 44
 /** Pages stay one readable column on a tablet. */
 export const COLUMN = { width: '100%', maxWidth: 560, alignSelf: 'center' } as const
 export const CARD_SHADOW = '0 1px 2px rgba(0, 0, 0, 0.05)'
-export const FLOAT_SHADOW = '0 8px 24px rgba(0, 0, 0, 0.18)'

@@ -1,5 +1,6 @@
 import type { StoreModule } from './store-module'
-import type { Billing, Entitlement, Offer, PurchaseOutcome, RestoreOutcome } from './types'
+import type { Billing, Offer, PurchaseOutcome, RestoreOutcome } from './types'
+import type { Entitlement } from '@/domain/entitlement'
 import { reachStore } from './reach-store'
 import { entitlementFrom } from './store-entitlement'
 

@@ -1,5 +1,5 @@
 import type { StorePurchase } from './store-module'
-import type { Entitlement } from './types'
+import type { Entitlement } from '@/domain/entitlement'
 
 import { DAY_MS } from '@/domain/day'
 

@@ -1,8 +1,4 @@
-export interface Entitlement {
-  premium: boolean
-  /** Epoch milliseconds. Always set when `premium` is true. */
-  expiresAt: number | null
-}
+import type { Entitlement } from '@/domain/entitlement'
 
 export interface Offer {
   /** Formatted by the store, in the buyer's currency. */
