@@ -6,6 +6,7 @@ import type { Tracker } from './tracker'
 import { refuse } from './checked'
 import { addDays, DAY_MS, dayOf, daysFrom } from './day'
 import { addEntry, hasTime, puffsIn, untimedIn } from './day-log'
+import { statOf } from './day-stat'
 import { checkDayLimit, untimedMoment } from './entry-rules'
 import { COUNTER_READING, DAY_TOTAL, ENTRY_COUNT, MAX_COUNTER_GAP_DAYS } from './limits'
 import { todayBudget } from './tracker'
@@ -76,7 +77,7 @@ function sumOf(shares: readonly Share[]): number {
 /** One day for each 24 hours since the last reading. A day whose total the user gave outright is left as it is. */
 function daysCovered({ logOn }: Tracker, last: CounterReading, through: Day, now: Moment): Day[] {
   const count = Math.max(1, Math.min(Math.round((now.at - last.at) / DAY_MS), through - last.day + 1))
-  const open = daysFrom(addDays(through, 1 - count), count).filter(day => logOn(day).statedTotal !== logOn(day).total)
+  const open = daysFrom(addDays(through, 1 - count), count).filter(day => !statOf(logOn(day)).isStated)
   return open.length > 0 ? open : [through]
 }
 

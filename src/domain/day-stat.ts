@@ -35,12 +35,16 @@ export function isCounted(stat: DayStat): boolean {
 }
 
 /** Only these days can earn a progress day or save money. */
-export function isCredited(stat: DayStat, budget: number): boolean {
+function isCredited(stat: DayStat, budget: number): boolean {
   return isConfirmed(stat) || (stat.state === 'opened' && budget <= LOW_BUDGET)
 }
 
 export function isProgressDay(stat: DayStat, budget: number): boolean {
   return isCredited(stat, budget) && stat.total <= budget
+}
+
+export function isPuffFree(stat: DayStat, budget: number): boolean {
+  return stat.total === 0 && isCredited(stat, budget)
 }
 
 export function puffsAvoided(stat: DayStat, budget: number, baseline: number): number {

@@ -3,7 +3,7 @@ import type { DayStat } from './day-stat'
 import type { Tracker } from './tracker'
 import { addDays, daysFrom } from './day'
 import { LOW_BUDGET } from './day-stat'
-import { budgetFor, todayBudget } from './tracker'
+import { budgetFor, lastKnownDay, todayBudget } from './tracker'
 
 /** Nobody can vouch for more with one tap, and a clock that is years ahead must not invite it. */
 const LONGEST_GAP = 366
@@ -27,8 +27,8 @@ export function emptyYesterday(tracker: Tracker): Day | null {
  * Days with an app open already count at such a budget, so they make no gap by themselves.
  */
 export function quietGap(tracker: Tracker): Day[] {
-  const { today, planDay, profile, progress, digestOn } = tracker
-  const lastKnown = progress.lastConfirmedDay ?? profile.startDay
+  const { today, planDay, digestOn } = tracker
+  const lastKnown = lastKnownDay(tracker)
   const length = today - lastKnown - 1
   if (today !== planDay || todayBudget(tracker) > LOW_BUDGET || length < 2 || length > LONGEST_GAP)
     return []

@@ -6,7 +6,7 @@ import { averageOf } from './budget'
 import { addDays, DAYS_IN_WEEK, daysFrom } from './day'
 import { isConfirmed } from './day-stat'
 import { BASELINE } from './limits'
-import { budgetFor, finishedDays, todayBudget, todayStat } from './tracker'
+import { budgetFor, finishedDays, lastKnownDay, todayBudget, todayStat } from './tracker'
 import { decisionAfter, weekIndexOn } from './week'
 
 const BREAK_DAYS = 14
@@ -52,7 +52,7 @@ export function slipDays(tracker: Tracker): Day[] {
 
 /** A break of two weeks or more that lowered the budget, and has not ended before today. */
 export function breakOf(tracker: Tracker): { lastDay: Day, noticedOn: Day, budget: number } | null {
-  const lastDay = tracker.progress.lastConfirmedDay ?? tracker.profile.startDay
+  const lastDay = lastKnownDay(tracker)
   const noticedOn = addDays(lastDay, BREAK_DAYS + 1)
   const budget = tracker.today >= noticedOn ? budgetFor(tracker, lastDay) : null
   return budget !== null && budget > todayBudget(tracker) ? { lastDay, noticedOn, budget } : null
@@ -61,7 +61,7 @@ export function breakOf(tracker: Tracker): { lastDay: Day, noticedOn: Day, budge
 /** The average of the last week that raises no question. Weeks planned before the question existed are judged afresh. */
 function soundWeek(tracker: Tracker): LevelChoice[] {
   const { startDay } = tracker.profile
-  const latest = Math.min(tracker.week.index - 1, weekIndexOn(tracker.progress.lastConfirmedDay ?? startDay, startDay))
+  const latest = Math.min(tracker.week.index - 1, weekIndexOn(lastKnownDay(tracker), startDay))
   for (let index = latest; index > Math.max(0, latest - WEEKS_SEARCHED); index--) {
     const [week, following] = [tracker.weekAt(index), tracker.weekAt(index + 1)]
     const { usage, question, isThin } = decisionAfter(week, finishedDays(tracker, week), following.terms)

@@ -3,7 +3,7 @@ import type { DayDigest } from './day-digest'
 import type { Tracker } from './tracker'
 import { addDays, DAYS_IN_WEEK, daysFrom, MINUTE_MS } from './day'
 import { hasTime } from './day-log'
-import { isCredited } from './day-stat'
+import { isPuffFree } from './day-stat'
 import { budgetFor } from './tracker'
 
 const DAYS_NEEDED = 3
@@ -34,17 +34,12 @@ export function usualBy(time: WallTime, today: Day, hours: readonly number[], en
   return Math.round(hours.reduce((sum, puffs, hour) => sum + puffs * elapsedShare(hour), 0))
 }
 
-function isPuffFree(tracker: Tracker, day: Day): boolean {
-  const digest = tracker.digestOn(day)
-  return digest.total === 0 && isCredited(digest, budgetFor(tracker, day) ?? Infinity)
-}
-
 function lastPuffBeforeToday(tracker: Tracker, day: Day): LastPuff {
   const { today, todayLog, digestOn } = tracker
   const digest = digestOn(day)
   const daysSince = today - day - 1
   const checked = Math.min(daysSince, CLEAR_DAYS_CHECKED)
-  const isClear = digest.state === 'logged' && !todayLog.isLeftOut && daysFrom(addDays(today, -checked), checked).every(other => isPuffFree(tracker, other))
+  const isClear = digest.state === 'logged' && !todayLog.isLeftOut && daysFrom(addDays(today, -checked), checked).every(other => isPuffFree(digestOn(other), budgetFor(tracker, other) ?? Infinity))
   if (!isClear)
     return { known: 'onlyLogged', day }
   return wasLoggedAsItHappened(digest) && checked === daysSince ? { known: 'time', at: digest.lastPuffAt! } : { known: 'day', day }

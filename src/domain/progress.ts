@@ -6,7 +6,7 @@ import type { Week } from './week'
 import Big from 'big.js'
 import { cutPct } from './budget'
 import { DAYS_IN_WEEK } from './day'
-import { isConfirmed, isCredited, isProgressDay, puffsAvoided } from './day-stat'
+import { isConfirmed, isProgressDay, isPuffFree, puffsAvoided } from './day-stat'
 import { isAchieved } from './decision'
 import { priceOfPuffs } from './money'
 import { budgetOn } from './week'
@@ -39,7 +39,7 @@ export function progressIn(week: Week, days: readonly DatedDigest[], cost: Cost 
   const isLogged = days.length === DAYS_IN_WEEK && days.some(isConfirmed)
   return {
     progressDays,
-    puffFreeDays: count((day, budget) => day.total === 0 && isCredited(day, budget)),
+    puffFreeDays: count(isPuffFree),
     noPuffDays: count(({ state }) => state === 'noPuffs'),
     daysWithLog: count(({ total }) => total > 0),
     daysWithTag: count(({ triggers }) => triggers.length > 0),

@@ -37,6 +37,11 @@ export function budgetFor(tracker: Tracker, day: Day): number | null {
   return index < 1 || day > tracker.planDay ? null : budgetOn(tracker.weekAt(index), day)
 }
 
+/** The last finished day that the user vouched for, or else the set-up day. */
+export function lastKnownDay({ progress, profile }: Tracker): Day {
+  return progress.lastConfirmedDay ?? profile.startDay
+}
+
 export function todayBudget({ week, planDay }: Tracker): number {
   return budgetOn(week, planDay)
 }
