@@ -137,6 +137,20 @@ test('a focused field stays in view when a keyboard takes half the screen', asyn
   await expect(app.id('unit-puffs-input')).toBeInViewport({ ratio: 1 })
 })
 
+test('a sheet follows a window that keeps shrinking below its height', async ({ app, page }) => {
+  await app.launchSample()
+  await app.tab('Settings')
+  await app.button(/^Costs/).click()
+  for (let height = 240; height <= 400; height += 20) {
+    await page.setViewportSize({ width: 390, height: 844 })
+    await expect(app.id('sheet-save')).toBeInViewport({ ratio: 1 })
+    await settle(app)
+    await page.setViewportSize({ width: 390, height })
+    await expect.poll(async () => (await app.sheet.getByRole('heading').boundingBox()).y).toBeLessThan(50)
+    await expect(app.sheet.getByRole('heading')).toBeInViewport({ ratio: 1 })
+  }
+})
+
 test('the tab bar clears the home bar', async ({ app, page }) => {
   const session = await page.context().newCDPSession(page)
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { bottom: 34 } })

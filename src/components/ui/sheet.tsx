@@ -78,6 +78,9 @@ export function Sheet({ title, isDirty, children }: SheetProps): ReactNode {
     return () => clearInterval(timer)
   }, [hasRisen])
 
+  // After a resize the library ignores a move to position 0, so the tallest sheet stops short of it.
+  const [maxHeight, setMaxHeight] = useState<number>()
+
   return (
     <Animated.View
       role="dialog"
@@ -85,6 +88,7 @@ export function Sheet({ title, isDirty, children }: SheetProps): ReactNode {
       aria-label={title}
       exiting={SHEET_EXIT}
       onAccessibilityEscape={closeSheet}
+      onLayout={event => setMaxHeight(event.nativeEvent.layout.height - top - SPACE.sm)}
       style={[StyleSheet.absoluteFill, SHEET_FRAME.style]}
     >
       <Outside isDirty={isDirty} />
@@ -95,7 +99,8 @@ export function Sheet({ title, isDirty, children }: SheetProps): ReactNode {
         accessibilityLabel={null}
         animationConfigs={OPEN_ANIMATION}
         detached={SHEET_FRAME.detached}
-        topInset={top + SPACE.sm}
+        topInset={top}
+        maxDynamicContentSize={maxHeight}
         enablePanDownToClose={!isDirty}
         keyboardBlurBehavior="restore"
         onChange={() => setHasRisen(true)}
