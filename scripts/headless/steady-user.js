@@ -1,5 +1,5 @@
 import { addDays, dayOf, MIDNIGHT, MINUTE_MS } from '@/domain/day'
-import { EMPTY_LOG, tapEntry, withEntries } from '@/domain/day-log'
+import { putEntries, tapEntries } from '@/domain/day-log'
 import { momentDuring } from '@/domain/entry-rules'
 import { clock, now, offsetAt } from '@/lib/clock'
 import { finishOnboarding, launch, returnToForeground } from '@/stores/lifecycle'
@@ -29,11 +29,12 @@ export function setUp(today, days, answers) {
 export function tapThroughDay(taps) {
   const moment = now()
   const tracker = trackerAt(moment)
-  const entries = Array.from({ length: taps }, (_, position) => {
+  const moments = Array.from({ length: taps }, (_, position) => {
     const at = moment.at + Math.floor((position * WAKING_MS) / taps)
-    return tapEntry(EMPTY_LOG, { at, offset: offsetAt(at) }, null)
+    return { at, offset: offsetAt(at) }
   })
-  record(tracker, { logs: [[tracker.today, withEntries(tracker.todayLog, entries)]], measures: { logs: taps } })
+  const log = putEntries(tracker.todayLog, tapEntries(tracker.todayLog, moments, null))
+  record(tracker, { logs: [[tracker.today, log]], measures: { logs: taps } })
 }
 
 /** A user with baseline `perDay`, and `days` finished days of that many taps before `today`. */

@@ -67,22 +67,31 @@ export function findEntry(log: DayLog, id: number): Entry | undefined {
   return id > log.lastId ? undefined : log.entries.findLast(entry => entry.id === id)
 }
 
-/** Puts an entry in its place, over any earlier version of it. A count of 0 removes it. */
-export function putEntry(log: DayLog, entry: Entry): DayLog {
+/** Puts each entry in its place, over any earlier version of it. A count of 0 removes it. */
+export function putEntries(log: DayLog, changed: readonly Entry[]): DayLog {
   // Hermes copies an array several times faster this way than with `slice` or a spread.
-  const entries = log.entries.concat()
-  const replaced = findEntry(log, entry.id)
-  if (replaced)
-    entries.splice(entries.lastIndexOf(replaced), 1)
-  if (entry.count > 0) {
-    const previous = entries.findLastIndex(other => other.at < entry.at || (other.at === entry.at && other.id < entry.id))
-    entries.splice(previous + 1, 0, entry)
+  const next = { ...log, entries: log.entries.concat() }
+  const { entries } = next
+  for (const entry of changed) {
+    const replaced = findEntry(next, entry.id)
+    if (replaced)
+      entries.splice(entries.lastIndexOf(replaced), 1)
+    if (entry.count > 0) {
+      const previous = entries.findLastIndex(other => other.at < entry.at || (other.at === entry.at && other.id < entry.id))
+      entries.splice(previous + 1, 0, entry)
+    }
+    next.total += entry.count - (replaced?.count ?? 0)
+    next.lastId = Math.max(next.lastId, entry.id)
   }
-  return { ...log, entries, total: log.total + entry.count - (replaced?.count ?? 0), lastId: Math.max(log.lastId, entry.id) }
+  return next
 }
 
-export function newEntry(log: DayLog, draft: EntryDraft, now: number): Entry {
-  return { ...draft, id: Math.max(now, log.lastId + 1), updatedAt: now }
+export function putEntry(log: DayLog, entry: Entry): DayLog {
+  return putEntries(log, [entry])
+}
+
+export function newEntry({ lastId }: Pick<DayLog, 'lastId'>, draft: EntryDraft, now: number): Entry {
+  return { ...draft, id: Math.max(now, lastId + 1), updatedAt: now }
 }
 
 export function addEntry(log: DayLog, draft: EntryDraft, now: number): DayLog {
@@ -101,13 +110,20 @@ export function tagEntries(log: DayLog, ids: readonly number[], triggerId: strin
   return { ...log, entries: log.entries.map(entry => (tagged.has(entry.id) ? { ...entry, triggerId, updatedAt: now } : entry)) }
 }
 
-/** The entry that holds a tap made now. `previous` is null unless the last thing logged was a tap on this day. */
-export function tapEntry(log: DayLog, now: Moment, previous: { id: number, at: number } | null): Entry {
-  const isQuick = previous && now.at >= previous.at && now.at - previous.at < MERGE_WINDOW_MS
-  const burst = isQuick ? findEntry(log, previous.id) : undefined
-  return burst && burst.count < ENTRY_COUNT.max
-    ? { ...burst, count: burst.count + 1, updatedAt: now.at }
-    : newEntry(log, { ...now, count: 1, triggerId: null, kind: 'tap' }, now.at)
+/** For each tap, the entry that holds it once it is made. `previous` is null unless the last thing logged was a tap on this day. */
+export function tapEntries(log: DayLog, taps: readonly Moment[], previous: { id: number, at: number } | null): Entry[] {
+  let { lastId } = log
+  let entry = previous ? findEntry(log, previous.id) : undefined
+  let previousAt = previous?.at ?? -Infinity
+  return taps.map(({ at, offset }) => {
+    const isQuick = at >= previousAt && at - previousAt < MERGE_WINDOW_MS
+    entry = isQuick && entry && entry.count < ENTRY_COUNT.max
+      ? { ...entry, count: entry.count + 1, updatedAt: at }
+      : newEntry({ lastId }, { at, offset, count: 1, triggerId: null, kind: 'tap' }, at)
+    lastId = Math.max(lastId, entry.id)
+    previousAt = at
+    return entry
+  })
 }
 
 /** Raises or lowers the puffs that have no time, newest first. A day with a stated total is fully logged. */

@@ -1,3 +1,4 @@
+import type { UndoStep } from './log-session'
 import type { Problem } from '@/domain/checked'
 import type { ReadingInput } from '@/domain/counter'
 import type { Day, DayTime, Moment } from '@/domain/day'
@@ -5,7 +6,7 @@ import type { DatedLog, DayLog, DayMark } from '@/domain/day-log'
 import type { Tracker } from '@/domain/tracker'
 import type { Transaction } from '@/lib/storage/transaction'
 import { takeReading } from '@/domain/counter'
-import { addEntry, putEntry, setMark, setTotal, tapEntry } from '@/domain/day-log'
+import { addEntry, putEntries, setMark, setTotal, tapEntries } from '@/domain/day-log'
 import { checkDayLimit, checkDayToState, checkEntryCount, checkEntryTime, earliestLoggableDay, momentDuring, untimedMoment } from '@/domain/entry-rules'
 import { clock, now } from '@/lib/clock'
 import { KEYS } from '@/lib/storage/keys'
@@ -29,20 +30,20 @@ export interface BulkLog {
   triggerId: string | null
 }
 
-/** Saves taps of `tracker`'s day as one change, each a step for Undo. With `canTag`, the chips tag the last. */
+/** Saves one or more taps of `tracker`'s day as one change, each a step for Undo. With `canTag`, the chips tag the last. */
 export function recordTaps(tracker: Tracker, taps: readonly Moment[], { canTag = false, alongside }: TapOptions): DayLog {
   const day = tracker.today
-  let log = tracker.todayLog
-  let { previousTap } = useLogSession.getState()
-  let undoStep = latestUndoStep(day)
-  for (const { at, offset } of taps) {
-    const entry = tapEntry(log, { at, offset }, previousTap?.day === day ? previousTap : null)
-    log = putEntry(log, entry)
-    previousTap = { day, id: entry.id, at }
-    undoStep = { change: { counts: [{ day, entry, puffs: 1 }], statements: [] }, madeOn: day, earlier: undoStep }
-  }
+  const before = useLogSession.getState().previousTap
+  const entries = tapEntries(tracker.todayLog, taps, before?.day === day ? before : null)
+  const log = putEntries(tracker.todayLog, entries)
+  const undoStep = entries.reduce(
+    (earlier: UndoStep | null, entry) => ({ change: { counts: [{ day, entry, puffs: 1 }], statements: [] }, madeOn: day, earlier }),
+    latestUndoStep(day),
+  )
   record(tracker, { logs: [[day, log]], measures: FIRST_LOG }, alongside)
-  const tagTarget = canTag && previousTap ? { day, id: previousTap.id, since: previousTap.at } : null
+  const { id, updatedAt: at } = entries.at(-1)!
+  const previousTap = { day, id, at }
+  const tagTarget = canTag ? { day, id, since: at } : null
   useLogSession.setState({ previousTap, undoStep, tagTarget })
   return log
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { digestOf } from '@/domain/day-digest'
-import { addEntry, EMPTY_LOG, markOf, puffsIn, putEntry, setMark, setTotal, tapEntry } from '@/domain/day-log'
+import { addEntry, EMPTY_LOG, markOf, puffsIn, putEntries, setMark, setTotal, tapEntries } from '@/domain/day-log'
 import { isCounted, statOf } from '@/domain/day-stat'
 import { latestRuns } from '@/domain/runs'
 import { insightsOf } from '@/domain/trigger-insights'
@@ -8,7 +8,7 @@ import { insightsOf } from '@/domain/trigger-insights'
 fc.configureGlobal({ seed: 1 })
 
 const at = ms => ({ at: ms, offset: 0 })
-const tapsAt = times => times.reduce((log, time, position) => putEntry(log, tapEntry(log, at(time), position > 0 ? { id: log.lastId, at: times[position - 1] } : null)), EMPTY_LOG)
+const tapsAt = times => times.reduce((log, time, position) => putEntries(log, tapEntries(log, [at(time)], position > 0 ? { id: log.lastId, at: times[position - 1] } : null)), EMPTY_LOG)
 const counts = log => log.entries.map(({ count }) => count)
 
 it.each([
@@ -37,6 +37,16 @@ it('counts every tap once, in order, whatever the clock does', () => {
       expect([puffsIn(log.entries), log.total]).toEqual([times.length, times.length])
       expect(new Set(log.entries.map(({ id }) => id)).size).toBe(log.entries.length)
       expect(instants).toEqual([...instants].sort((one, other) => one - other))
+    }),
+  )
+})
+
+it('makes the same log of taps that come together as of taps that come one by one', () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(2000), { minLength: 2, maxLength: 300, size: 'max' }), ([first, ...later]) => {
+      const log = tapsAt([first])
+      expect(putEntries(log, tapEntries(log, later.map(at), { id: log.lastId, at: first }))).toEqual(tapsAt([first, ...later]))
+      expect(log).toEqual(tapsAt([first]))
     }),
   )
 })
